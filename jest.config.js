@@ -1,0 +1,21 @@
+function createPhoneProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/apps/mobile", "<rootDir>/dev"],
+    testMatch: ["**/*.test.ts?(x)"],
+    moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/apps/mobile/$1" },
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/apps/mobile/test/setup.ts"],
+  };
+}
+
+module.exports = {
+  // The first test of a cold run also pays for the Babel transform of React Native.
+  testTimeout: 240_000,
+  projects: [
+    { displayName: "packages", roots: ["<rootDir>/packages"], testMatch: ["**/*.test.ts"] },
+    createPhoneProject("ios"),
+    createPhoneProject("android"),
+  ],
+};
