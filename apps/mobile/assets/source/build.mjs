@@ -1,4 +1,14 @@
+// Regenerates the suit font and the PNG images from the SVG files in this directory.
 import { writeFile } from "node:fs/promises";
+import { IMAGES, renderImage } from "./images.mjs";
 import { buildSuitFont } from "./suit-font.mjs";
 
-await writeFile(new URL("../fonts/TenaceSuits.ttf", import.meta.url), buildSuitFont());
+async function writeAsset(assetPath, data) {
+  await writeFile(new URL(`../${assetPath}`, import.meta.url), data);
+  console.log(`${assetPath}: ${data.length} bytes`);
+}
+
+await writeAsset("fonts/TenaceSuits.ttf", buildSuitFont());
+for (const image of IMAGES) {
+  await writeAsset(`images/${image.fileName}`, await renderImage(image));
+}
