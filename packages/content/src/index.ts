@@ -1,0 +1,6 @@
+export { findPlayAnalysis } from "./analysis";
+export * from "./catalog";
+export * from "./diagram";
+export * from "./glossary";
+export * from "./rooms";
+export type * from "./schema";
