@@ -1,6 +1,10 @@
 import type { PackIndex } from "../../src/packIndex";
 
 export const CONVENTIONS_PACKS: PackIndex = {
-  topics: {},
+  topics: {
+    "conventions-stayman": () => require("./stayman.json"),
+    "conventions-transfers": () => require("./transfers.json"),
+    "conventions-preempts": () => require("./preempts.json"),
+  },
   extraSets: {},
 };

@@ -1,6 +1,8 @@
 import type { PackIndex } from "../../src/packIndex";
 
 export const DUPLICATE_PACKS: PackIndex = {
-  topics: {},
+  topics: {
+    "duplicate-scoring": () => require("./scoring.json"),
+  },
   extraSets: {},
 };
