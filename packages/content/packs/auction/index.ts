@@ -1,6 +1,17 @@
 import type { PackIndex } from "../../src/packIndex";
 
 export const AUCTION_PACKS: PackIndex = {
-  topics: {},
+  topics: {
+    "auction-basics": () => require("./basics.json"),
+    "auction-open-or-pass": () => require("./open-or-pass.json"),
+    "auction-five-card-majors": () => require("./five-card-majors.json"),
+    "auction-minors": () => require("./minors.json"),
+    "auction-notrump": () => require("./notrump.json"),
+    "auction-all-openings": () => require("./all-openings.json"),
+    "auction-respond-notrump": () => require("./respond-notrump.json"),
+    "auction-respond-major": () => require("./respond-major.json"),
+    "auction-respond-minor": () => require("./respond-minor.json"),
+    "auction-rebid": () => require("./rebid.json"),
+  },
   extraSets: {},
 };
