@@ -11,5 +11,10 @@ export const CARD_PACKS: PackIndex = {
     "card-contracts": () => require("./contracts.json"),
     "card-game-and-slam": () => require("./game-and-slam.json"),
   },
-  extraSets: {},
+  extraSets: {
+    "card-trick-by-trick": () => require("./trick-by-trick.json"),
+    "card-size-up-your-hand": () => require("./size-up-your-hand.json"),
+    "card-take-your-seat": () => require("./take-your-seat.json"),
+    "card-the-last-few-cards": () => require("./the-last-few-cards.json"),
+  },
 };
