@@ -13,5 +13,10 @@ export const AUCTION_PACKS: PackIndex = {
     "auction-respond-minor": () => require("./respond-minor.json"),
     "auction-rebid": () => require("./rebid.json"),
   },
-  extraSets: {},
+  extraSets: {
+    "auction-close-calls": () => require("./close-calls.json"),
+    "auction-two-suiters": () => require("./two-suiters.json"),
+    "auction-find-the-fit": () => require("./find-the-fit.json"),
+    "auction-how-high": () => require("./how-high.json"),
+  },
 };
