@@ -1,6 +1,15 @@
 import type { PackIndex } from "../../src/packIndex";
 
 export const DEFENSE_PACKS: PackIndex = {
-  topics: {},
+  topics: {
+    "defense-sequences": () => require("./sequences.json"),
+    "defense-notrump-leads": () => require("./notrump-leads.json"),
+    "defense-suit-leads": () => require("./suit-leads.json"),
+    "defense-third-hand": () => require("./third-hand.json"),
+    "defense-second-hand": () => require("./second-hand.json"),
+    "defense-returning": () => require("./returning.json"),
+    "defense-attitude": () => require("./attitude.json"),
+    "defense-discards": () => require("./discards.json"),
+  },
   extraSets: {},
 };
