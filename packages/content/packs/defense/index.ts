@@ -11,5 +11,10 @@ export const DEFENSE_PACKS: PackIndex = {
     "defense-attitude": () => require("./attitude.json"),
     "defense-discards": () => require("./discards.json"),
   },
-  extraSets: {},
+  extraSets: {
+    "defense-trick-one": () => require("./trick-one.json"),
+    "defense-reading-partner": () => require("./reading-partner.json"),
+    "defense-honors": () => require("./honors.json"),
+    "defense-setting-trick": () => require("./setting-trick.json"),
+  },
 };
