@@ -5,6 +5,10 @@ function getRankGap(higherCard: Card, lowerCard: Card): number {
   return getRankValue(higherCard) - getRankValue(lowerCard);
 }
 
+function startsSequence(card: Card, nextCard: Card): boolean {
+  return isHonor(card) && getRankGap(card, nextCard) === 1;
+}
+
 /**
  * Returns the standard opening lead from the `suit` holding of `hand`. Returns null where
  * teachers differ: an honor from ace-king, and three small cards.
@@ -18,15 +22,16 @@ export function getStandardLead(hand: Hand, suit: Suit, trump: Suit | null): Car
   const topCard = hasAceKing ? null : first;
   if (!third) return topCard;
 
-  const hasTouchingTopCards = isHonor(first) && getRankGap(first, second) === 1;
+  const hasTouchingTopCards = startsSequence(first, second);
   const isSolidOrBrokenSequence = hasTouchingTopCards && getRankGap(second, third) <= 2;
-  if (isSolidOrBrokenSequence) return topCard;
+  if (isSolidOrBrokenSequence || (hasTouchingTopCards && !fourth)) return topCard;
 
   const hasTouchingHonors = hasTouchingTopCards && isHonor(second);
   if (trump !== null && (hasTouchingHonors || getRank(first) === "A")) return topCard;
 
-  const isInteriorSequence = isHonor(second) && getRankGap(second, third) === 1;
-  if (isInteriorSequence) return second;
+  // An interior sequence starts at the second card (KJT) or the third (AQT9).
+  if (startsSequence(second, third)) return second;
+  if (fourth && startsSequence(third, fourth)) return third;
 
   return fourth ?? (isHonor(first) ? third : null);
 }
