@@ -55,11 +55,22 @@ function checkCoachingCard(card: CoachingCard): Problem[] {
   ];
 }
 
+/** Returns the item id and the field for a path within an item that has an id, else the path. */
+function describeIssuePath(json: unknown, path: readonly PropertyKey[]): string[] {
+  const [section, index, ...fieldPath] = path;
+  const isItemPath = section === "items" && typeof index === "number";
+  const itemId = isItemPath ? (json as Pack).items[index]?.id : undefined;
+  return itemId ? [itemId, fieldPath.join(".")] : [path.join(".")];
+}
+
 /** Returns one line for each failure, naming the file, the item or coaching card, and the field. */
 export function checkPack(fileName: string, json: unknown, getAnalysis: AnalysisSource): string[] {
   const { data: pack, error } = packSchema.safeParse(json);
-  if (error)
-    return error.issues.map(({ path, message }) => `${fileName}: ${path.join(".")}: ${message}`);
+  if (error) {
+    return error.issues.map(({ path, message }) =>
+      [fileName, ...describeIssuePath(json, path), message].filter(Boolean).join(": "),
+    );
+  }
 
   const formatProblems = (subject: string, problems: Problem[]): string[] =>
     problems.map(({ field, message }) => `${fileName}: ${subject}: ${field}: ${message}`);
