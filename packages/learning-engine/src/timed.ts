@@ -7,14 +7,16 @@ export const TIMED_DURATION_MS = 90_000;
 
 const MAX_SHORT_PROMPT_LENGTH = 90;
 const MAX_SHORT_OPTION_LENGTH = 16;
+/** Excludes passes, so that a short completed auction qualifies. */
 const MAX_SHORT_CALL_COUNT = 4;
 
 function isShortItem(item: Item): boolean {
   if (item.kind !== "mc") return item.kind === "bid";
+  const callCount = item.auction?.calls.filter((call) => call !== "Pass").length ?? 0;
   return (
     item.diagram === undefined &&
     item.prompt.length <= MAX_SHORT_PROMPT_LENGTH &&
-    (item.auction?.calls.length ?? 0) <= MAX_SHORT_CALL_COUNT &&
+    callCount <= MAX_SHORT_CALL_COUNT &&
     item.options.every((option) => option.length <= MAX_SHORT_OPTION_LENGTH)
   );
 }
