@@ -22,7 +22,10 @@ describe.each<[string, (billing: Billing) => Promise<unknown>]>([
   });
 
   test("rejects as StoreUnreachable when the native module is not linked", async () => {
-    const billing = createStoreBilling({ getNow: () => NOW, getCachedEntitlement: () => null });
+    const billing = createStoreBilling({
+      getNow: () => NOW,
+      getCachedEntitlement: async () => null,
+    });
     await expect(callMethod(billing)).rejects.toMatchObject(UNREACHABLE_ERROR);
   });
 });

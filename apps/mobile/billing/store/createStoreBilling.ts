@@ -17,8 +17,8 @@ import { unavailableBilling } from "./unavailableBilling";
 
 export interface StoreBillingDependencies {
   readonly getNow: () => Date;
-  /** Must reflect the stored entitlement before the first call, or a cached lifetime is not kept. */
-  readonly getCachedEntitlement: () => Entitlement | null;
+  /** Lets a cached lifetime plan survive a store query that omits it. */
+  readonly getCachedEntitlement: () => Promise<Entitlement | null>;
 }
 
 /** `Billing` on the App Store or Google Play. */
@@ -52,18 +52,19 @@ export function createBillingAdapter(
       purchases,
       // Play's only signal of a refund is that a successful online query omits the purchase.
       isOmissionRevocation: !store.listsRevokedPurchases,
-      cachedEntitlement: getCachedEntitlement(),
+      cachedEntitlement: await getCachedEntitlement(),
       now: getNow(),
     });
   }
 
   async function purchase(productId: ProductId): Promise<Entitlement> {
+    const cachedEntitlement = await getCachedEntitlement();
     const purchases = await purchaseProduct(store, queryPurchases, productId);
     const entitlement = deriveEntitlement({
       purchases,
       // The list is partial if the query after the purchase failed.
       isOmissionRevocation: false,
-      cachedEntitlement: getCachedEntitlement(),
+      cachedEntitlement,
       now: getNow(),
     });
     // The store accepted the order but has not delivered it; a later update or refresh does.
@@ -78,7 +79,7 @@ export function createBillingAdapter(
   }
 
   async function openManagement(): Promise<void> {
-    const product = getCachedEntitlement()?.product;
+    const product = (await getCachedEntitlement())?.product;
     const isSubscription = product === "monthly" || product === "yearly";
     await store.openManagement(isSubscription ? SKUS[product] : null);
   }

@@ -1,0 +1,1 @@
+export { TimedScreen as default } from "@/components/features/timed/TimedScreen";

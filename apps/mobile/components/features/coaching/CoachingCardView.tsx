@@ -1,0 +1,60 @@
+import type { CoachingCard } from "@tenace/content";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Chip, ChipGroup } from "@/components/ui/Chip";
+import { Glow } from "@/components/ui/Glow";
+import { Panel } from "@/components/ui/Panel";
+import { useColors } from "@/theme/AppThemeProvider";
+import type { TintName } from "@/theme/palettes";
+import { layout, spacing } from "@/theme/tokens";
+import { LessonText } from "../glossary/LessonText";
+import { CardFan } from "../table/CardFan";
+import { hasIllustration, IllustrationView } from "../table/IllustrationView";
+import { TableInsetContext } from "../table/tableMetrics";
+
+const CAPTION_TINTS: readonly TintName[] = ["gold", "blue", "purple"];
+const TABLE_INSET = 2 * layout.pageMargin + spacing.sm;
+
+export function CoachingCardView({ card }: { card: CoachingCard }): ReactNode {
+  const { felt } = useColors();
+  return (
+    <Panel style={styles.card}>
+      <ScrollView
+        persistentScrollbar
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        <View style={styles.picture}>
+          <Glow center={felt.highlight} edge={felt.shade} originX="60%" />
+          <TableInsetContext value={TABLE_INSET}>
+            {hasIllustration(card) ? (
+              <IllustrationView illustration={card} isCompact />
+            ) : (
+              <View style={styles.ornament}>
+                <CardFan cards={["SA", "HQ"]} cardWidth={64} />
+              </View>
+            )}
+          </TableInsetContext>
+          {card.captions && (
+            <ChipGroup isCentered>
+              {card.captions.map((caption, index) => (
+                <Chip key={caption} label={caption} tint={CAPTION_TINTS[index] ?? "neutral"} />
+              ))}
+            </ChipGroup>
+          )}
+        </View>
+        <View style={styles.text}>
+          <LessonText markdown={card.markdown} />
+        </View>
+      </ScrollView>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: 0, overflow: "hidden" },
+  content: { flexGrow: 1 },
+  ornament: { alignItems: "center" },
+  picture: { flexGrow: 3, justifyContent: "center", gap: spacing.md, paddingVertical: spacing.md },
+  text: { flexGrow: 1, justifyContent: "center", padding: spacing.lg },
+});

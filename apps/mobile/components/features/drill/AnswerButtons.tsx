@@ -1,0 +1,90 @@
+import { OPENING_CALLS } from "@tenace/bridge-engine";
+import type { BidItem, ChoiceItem } from "@tenace/content";
+import { formatAnswer } from "@tenace/learning-engine";
+import type { ReactNode } from "react";
+import { type DimensionValue, StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { TouchablePanel } from "@/components/ui/Panel";
+import { useColors } from "@/theme/AppThemeProvider";
+import type { TintName } from "@/theme/palettes";
+import { layout, radius, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
+
+const CALL_TINTS: Record<string, TintName> = {
+  Pass: "neutral",
+  "1C": "green",
+  "1D": "orange",
+  "1H": "red",
+  "1S": "blue",
+  "1NT": "purple",
+};
+
+/** About how many characters fit across a phone at the default text size. */
+const ROW_CHARACTER_COUNT = 26;
+
+/** Options share a row only when every row is full and each label fits on one line. */
+function countColumns(labels: readonly string[], hasLargeText: boolean): number {
+  const columnCount = labels.length % 3 === 0 ? 3 : 2;
+  const labelWidth = Math.max(...labels.map((label) => label.length)) * (hasLargeText ? 2 : 1);
+  return labelWidth * columnCount <= ROW_CHARACTER_COUNT ? columnCount : 1;
+}
+
+interface AnswerButtonsProps {
+  readonly item: BidItem | ChoiceItem;
+  readonly onAnswer: (chosen: string) => void;
+}
+
+export function AnswerButtons({ item, onAnswer }: AnswerButtonsProps): ReactNode {
+  const colors = useColors();
+  const { hasLargeText, isShort } = useViewport();
+  const answers: readonly string[] = item.kind === "bid" ? OPENING_CALLS : item.options;
+  const columnCount = countColumns(answers, hasLargeText);
+  // Leaves room for the gaps; `flexGrow` then fills the row.
+  const flexBasis: DimensionValue = `${90 / columnCount}%`;
+  const minHeight = isShort ? layout.minTouchSize + spacing.xs : layout.buttonHeight + spacing.xs;
+
+  return (
+    <View style={styles.grid}>
+      {answers.map((answer) => {
+        const label = formatAnswer(item, answer);
+        const tintName = item.kind === "bid" ? CALL_TINTS[answer] : undefined;
+        const tint = tintName && colors.tints[tintName];
+        return (
+          <TouchablePanel
+            key={answer}
+            label={label}
+            onPress={() => onAnswer(answer)}
+            style={[
+              styles.button,
+              { flexBasis, minHeight },
+              tint && { backgroundColor: tint.background, borderColor: tint.background },
+            ]}
+          >
+            <AppText
+              variant={columnCount === 1 ? "button" : "subheading"}
+              color={tint?.foreground}
+              isCentered
+            >
+              {label}
+            </AppText>
+          </TouchablePanel>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.sm,
+    paddingHorizontal: layout.pageMargin,
+  },
+  button: {
+    flexGrow: 1,
+    justifyContent: "center",
+    padding: spacing.sm,
+    borderRadius: radius.button,
+  },
+});

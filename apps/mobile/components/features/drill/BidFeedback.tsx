@@ -1,0 +1,46 @@
+import {
+  formatShape,
+  getHandProfile,
+  getOpeningBid,
+  getPartnershipNote,
+  OPENING_RULE_NAMES,
+  parseHand,
+} from "@tenace/bridge-engine";
+import type { BidItem } from "@tenace/content";
+import type { ReactNode } from "react";
+import { AppText } from "@/components/ui/AppText";
+import { Callout } from "@/components/ui/Callout";
+import { Chip, ChipGroup } from "@/components/ui/Chip";
+import { Section } from "@/components/ui/Section";
+import { IllustrationView } from "../table/IllustrationView";
+import { OpeningChartView } from "../table/OpeningChartView";
+import { FeedbackLayout, type FeedbackProps } from "./FeedbackLayout";
+
+export function BidFeedback({
+  item,
+  ...feedbackProps
+}: FeedbackProps & { item: BidItem }): ReactNode {
+  const hand = parseHand(item.hand);
+  const { points, lengths } = getHandProfile(hand);
+  const partnershipNote = getPartnershipNote(hand);
+  return (
+    <FeedbackLayout
+      {...feedbackProps}
+      table={<IllustrationView illustration={{ hand: item.hand }} isCompact showsPoints />}
+    >
+      <ChipGroup>
+        <Chip tint="gold" label={`${points} HCP`} />
+        <Chip tint="purple" label={formatShape(lengths)} />
+        <Chip tint="blue" label={`Rule: ${OPENING_RULE_NAMES[getOpeningBid(hand).ruleId]}`} />
+      </ChipGroup>
+      {partnershipNote && (
+        <Callout icon="people-outline" tint="blue">
+          <AppText variant="row">{partnershipNote}</AppText>
+        </Callout>
+      )}
+      <Section title="Where this hand sits">
+        <OpeningChartView hand={hand} />
+      </Section>
+    </FeedbackLayout>
+  );
+}

@@ -1,0 +1,47 @@
+import type { DrillAnswer } from "@tenace/learning-engine";
+import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { StyleSheet, View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Sheet } from "@/components/ui/Sheet";
+import { describeChoice, describeMiss } from "./answerText";
+import { Verdict } from "./Verdict";
+
+export const BRIEF_FEEDBACK_MS = { correct: 700, incorrect: 2000 } as const;
+
+/** The verdict over the answer buttons. It moves on by itself. */
+export function BriefFeedback({
+  answer,
+  onNext,
+}: {
+  answer: DrillAnswer;
+  onNext: () => void;
+}): ReactNode {
+  const { isCorrect } = answer.grade;
+  const handleTimeout = useEffectEvent(onNext);
+  useEffect(() => {
+    const timeoutId = setTimeout(
+      handleTimeout,
+      BRIEF_FEEDBACK_MS[isCorrect ? "correct" : "incorrect"],
+    );
+    return () => clearTimeout(timeoutId);
+  }, [isCorrect]);
+
+  return (
+    <View style={styles.overlay}>
+      <Sheet
+        header={
+          <Verdict
+            isCorrect={isCorrect}
+            detail={isCorrect ? describeChoice(answer) : describeMiss(answer)}
+          />
+        }
+        footer={<ActionButton label="Next" onPress={onNext} />}
+        onSwipeDown={onNext}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: "absolute", inset: 0, justifyContent: "flex-end" },
+});

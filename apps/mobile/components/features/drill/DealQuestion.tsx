@@ -1,0 +1,71 @@
+import { type Card, getLegalCards } from "@tenace/bridge-engine";
+import {
+  type Diagram,
+  getDiagramPosition,
+  getLearnerSeat,
+  type TableAuction,
+} from "@tenace/content";
+import { getQuestionFrame, listEarlierTrickFrames } from "@tenace/learning-engine";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@/theme/tokens";
+import { AuctionGrid } from "../table/AuctionGrid";
+import { DealStatus } from "../table/DealStatus";
+import { DealTable } from "../table/DealTable";
+import { Felt } from "../table/Felt";
+import { Prompt } from "./Prompt";
+import { TrickTimeline } from "./TrickTimeline";
+
+interface DealQuestionProps {
+  readonly prompt: string;
+  readonly diagram: Diagram;
+  readonly auction?: TableAuction;
+  /** Absent when the question is answered with buttons. */
+  readonly onPlayCard?: (card: Card) => void;
+}
+
+/** A question about a deal in play. The learner can step back through its earlier tricks. */
+export function DealQuestion({
+  prompt,
+  diagram,
+  auction,
+  onPlayCard,
+}: DealQuestionProps): ReactNode {
+  const questionFrame = getQuestionFrame(diagram);
+  const frames = [...listEarlierTrickFrames(diagram), questionFrame];
+  const [trickNumber, setTrickNumber] = useState(questionFrame.trickNumber);
+  const frame = frames.find((candidate) => candidate.trickNumber === trickNumber) ?? questionFrame;
+  const choice =
+    onPlayCard && frame === questionFrame
+      ? { legalCards: getLegalCards(getDiagramPosition(diagram)), onPlayCard }
+      : undefined;
+
+  return (
+    <>
+      <Prompt text={prompt} isLarge={false} />
+      <DealStatus diagram={diagram} tally={frame.tally} />
+      <View style={styles.area}>
+        {auction && <AuctionGrid auction={auction} learnerSeat={getLearnerSeat(diagram)} />}
+        <View>
+          <Felt />
+          <DealTable diagram={diagram} frame={frame} choice={choice} />
+        </View>
+      </View>
+      {frames.length > 1 && (
+        <TrickTimeline
+          trickNumbers={frames.map((candidate) => candidate.trickNumber)}
+          currentTrickNumber={frame.trickNumber}
+          onSeek={setTrickNumber}
+          stepUnit="trick"
+          canStepBack={frame !== frames[0]}
+          canStepForward={frame !== questionFrame}
+          onStep={(offset) => setTrickNumber(frame.trickNumber + offset)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flexGrow: 1, justifyContent: "space-evenly", gap: spacing.sm },
+});

@@ -1,0 +1,52 @@
+import type { Item } from "@tenace/content";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { spacing } from "@/theme/tokens";
+import { AnswerButtons } from "./AnswerButtons";
+import { BidQuestion } from "./BidQuestion";
+import { ChoiceQuestion } from "./ChoiceQuestion";
+import { DealQuestion } from "./DealQuestion";
+
+interface QuestionViewProps {
+  readonly item: Item;
+  readonly onAnswer: (chosen: string) => void;
+}
+
+function QuestionTable({ item, onAnswer }: QuestionViewProps): ReactNode {
+  if (item.kind === "bid") return <BidQuestion item={item} />;
+  const { prompt, auction } = item;
+  if (item.kind === "play")
+    return (
+      <DealQuestion
+        prompt={prompt}
+        diagram={item.diagram}
+        auction={auction}
+        onPlayCard={onAnswer}
+      />
+    );
+  return item.diagram ? (
+    <DealQuestion prompt={prompt} diagram={item.diagram} auction={auction} />
+  ) : (
+    <ChoiceQuestion item={item} />
+  );
+}
+
+/** An unanswered item: the table above, the answers below. */
+export function QuestionView({ item, onAnswer }: QuestionViewProps): ReactNode {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  return (
+    <ScrollView
+      persistentScrollbar
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    >
+      <QuestionTable item={item} onAnswer={onAnswer} />
+      {item.kind !== "play" && <AnswerButtons item={item} onAnswer={onAnswer} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm },
+});

@@ -1,0 +1,104 @@
+import {
+  createHandDealer,
+  type EndlessFilter,
+  getAccuracy,
+  listWeakRuleIds,
+} from "@tenace/learning-engine";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { type ReactNode, useState } from "react";
+import { Screen } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { ChoicePills } from "@/components/ui/ChoicePills";
+import { FigureTiles } from "@/components/ui/FigureTiles";
+import { getRefresherPath } from "@/navigation/paths";
+import { useAppNavigation } from "@/navigation/useAppNavigation";
+import { useProgressStore } from "@/progress/useProgress";
+import { useServices } from "@/services/services";
+import { useSetting, useSettingsStore } from "@/settings/useSettings";
+import { formatNumber, formatPercent } from "@/text/format";
+import { DrillPlayer } from "../drill/DrillPlayer";
+import { useDrill } from "../drill/useDrill";
+import { Summary } from "../results/Summary";
+
+const TITLE = "Endless practice";
+
+const FILTER_LABELS: Record<EndlessFilter, string> = {
+  all: "All hands",
+  "even-mix": "Even mix",
+  "close-calls": "Close calls",
+  "weak-spots": "Weak spots",
+};
+
+export function EndlessScreen(): ReactNode {
+  const { goBack, openPath } = useAppNavigation();
+  const { getRandomNumber } = useServices();
+  const progressStore = useProgressStore();
+  const settingsStore = useSettingsStore();
+  const filter = useSetting("endlessFilter");
+  const [dealHand] = useState(() => createHandDealer(getRandomNumber));
+  const { drill, submitAnswer, showNextItem, replaceQuestion, finishEarly } = useDrill({
+    mode: "endless",
+    getItem: () =>
+      dealHand(settingsStore.getState().endlessFilter, progressStore.getState().ruleTotals),
+  });
+  const { tally } = drill;
+  // Leaving shows the tally first, once there is one.
+  usePreventRemove(drill.phase !== "finished" && tally.answerCount > 0, finishEarly);
+
+  function selectFilter(endlessFilter: EndlessFilter): void {
+    if (endlessFilter === settingsStore.getState().endlessFilter) return;
+    settingsStore.setState({ endlessFilter });
+    replaceQuestion();
+  }
+
+  if (drill.phase === "finished") {
+    const figures = [
+      { label: "Hands", value: formatNumber(tally.answerCount) },
+      { label: "Right", value: formatNumber(tally.correctCount) },
+      { label: "Accuracy", value: formatPercent(getAccuracy(tally)) },
+    ];
+    return (
+      <Summary
+        title={TITLE}
+        results={drill}
+        footer={<ActionButton label="Done" onPress={goBack} />}
+      >
+        <FigureTiles figures={figures} />
+      </Summary>
+    );
+  }
+
+  const lacksWeakSpots =
+    filter === "weak-spots" && listWeakRuleIds(progressStore.getState().ruleTotals).length === 0;
+  return (
+    <Screen>
+      <ScreenHeader
+        title={TITLE}
+        onClose={goBack}
+        status={`${formatNumber(tally.correctCount)} right`}
+      />
+      {drill.phase === "question" && (
+        <ChoicePills
+          groupLabel="Hands to deal"
+          labels={FILTER_LABELS}
+          selectedValue={filter}
+          onSelect={selectFilter}
+        />
+      )}
+      {drill.phase === "question" && lacksWeakSpots && (
+        <AppText variant="detail" isSecondary isCentered>
+          No weak spots yet, so this is an even mix.
+        </AppText>
+      )}
+      <DrillPlayer
+        drill={drill}
+        onAnswer={submitAnswer}
+        onNext={showNextItem}
+        nextLabel="Next hand"
+        onOpenLesson={(lessonId) => openPath(getRefresherPath(lessonId))}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import { findGlossaryEntry } from "@tenace/content";
+import { type ReactNode, useState } from "react";
+import Markdown, { AstRenderer, MarkdownIt } from "react-native-markdown-display";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { ModalSheet } from "@/components/ui/ModalSheet";
+import { MARKDOWN_RULES, OpenTermContext } from "./markdownRules";
+
+// The library otherwise builds a parser and a style sheet for every text.
+const parser = MarkdownIt();
+const renderer = new AstRenderer(MARKDOWN_RULES, {});
+
+/** Renders bundled Markdown. A glossary link opens its definition over the current screen. */
+export function LessonText({ markdown }: { markdown: string }): ReactNode {
+  const [termId, setTermId] = useState<string | null>(null);
+  const entry = termId === null ? undefined : findGlossaryEntry(termId);
+  const closeDefinition = (): void => setTermId(null);
+  return (
+    <OpenTermContext value={setTermId}>
+      <Markdown markdownit={parser} renderer={renderer}>
+        {markdown}
+      </Markdown>
+      {entry && (
+        <ModalSheet
+          title={entry.term}
+          footer={<ActionButton label="Got it" onPress={closeDefinition} />}
+          onClose={closeDefinition}
+        >
+          <AppText>{entry.definition}</AppText>
+        </ModalSheet>
+      )}
+    </OpenTermContext>
+  );
+}

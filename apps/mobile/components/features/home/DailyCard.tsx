@@ -1,0 +1,67 @@
+import type { DailySession } from "@tenace/learning-engine";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Glow } from "@/components/ui/Glow";
+import { TouchablePanel } from "@/components/ui/Panel";
+import { useAppNavigation } from "@/navigation/useAppNavigation";
+import { formatCount } from "@/text/format";
+import { useColors } from "@/theme/AppThemeProvider";
+import { layout, radius, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
+import { CardFan } from "../table/CardFan";
+
+const ITEMS_PER_MINUTE = 2;
+
+function describeSession({ itemKeys, dueCount, unseenCount }: DailySession): string {
+  const refresherCount = itemKeys.length - dueCount - unseenCount;
+  const parts = [
+    `${dueCount} due`,
+    unseenCount > 0 && `${unseenCount} new`,
+    refresherCount > 0 && `${refresherCount} to refresh`,
+    formatCount(Math.ceil(itemKeys.length / ITEMS_PER_MINUTE), "minute"),
+  ];
+  return parts.filter(Boolean).join(" · ");
+}
+
+export function DailyCard({ session }: { session: DailySession }): ReactNode {
+  const { hero, cardFace, cardInk } = useColors();
+  const { openPath } = useAppNavigation();
+  const { isNarrow, hasLargeText } = useViewport();
+  const description = describeSession(session);
+  return (
+    <TouchablePanel
+      label={`Start the Daily session, ${description}`}
+      onPress={() => openPath("/daily")}
+      style={[styles.card, { backgroundColor: hero.center, borderColor: hero.center }]}
+    >
+      <Glow center={hero.center} edge={hero.edge} originX="80%" />
+      <View style={styles.text}>
+        <AppText variant="heading" color={hero.text}>
+          Daily session
+        </AppText>
+        <AppText variant="detail" color={hero.secondaryText}>
+          {description}
+        </AppText>
+        <View style={[styles.start, { backgroundColor: cardFace }]}>
+          <AppText variant="button" color={cardInk.black}>
+            Start
+          </AppText>
+        </View>
+      </View>
+      {!hasLargeText && <CardFan cards={["SA", "HQ", "CJ"]} cardWidth={isNarrow ? 44 : 60} />}
+    </TouchablePanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", gap: spacing.xs, overflow: "hidden" },
+  text: { flex: 1, alignItems: "flex-start" },
+  start: {
+    minHeight: layout.minTouchSize,
+    justifyContent: "center",
+    marginTop: spacing.md,
+    paddingHorizontal: spacing.xxl + spacing.sm,
+    borderRadius: radius.button,
+  },
+});

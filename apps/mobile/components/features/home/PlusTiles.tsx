@@ -1,0 +1,90 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Chip } from "@/components/ui/Chip";
+import { Icon } from "@/components/ui/Icon";
+import { TouchablePanel } from "@/components/ui/Panel";
+import { Row } from "@/components/ui/Row";
+import { TintedIcon } from "@/components/ui/TintedIcon";
+import { useAppNavigation } from "@/navigation/useAppNavigation";
+import { useColors } from "@/theme/AppThemeProvider";
+import { spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
+import { PLUS_FEATURES } from "../paywall/plusFeatures";
+
+const MODES = [
+  { id: "endless", title: "Endless", spokenTitle: "Endless practice" },
+  { id: "review", title: "Review", spokenTitle: "Mistake review" },
+  { id: "timed", title: "Timed", spokenTitle: "Timed challenge" },
+] as const;
+
+const MAX_BADGE_COUNT = 99;
+
+/** The paid modes and the Advanced Tables, padlocked without Plus. */
+export function PlusTiles({
+  hasPlus,
+  dueCount,
+}: {
+  hasPlus: boolean;
+  dueCount: number;
+}): ReactNode {
+  const { tints } = useColors();
+  const { openPath } = useAppNavigation();
+  const { hasLargeText } = useViewport();
+  const lockSuffix = hasPlus ? "" : ", locked, needs Plus";
+  return (
+    <>
+      <View style={styles.modes}>
+        {MODES.map(({ id, title, spokenTitle }) => {
+          const { icon, tint } = PLUS_FEATURES[id];
+          const hasDueBadge = hasPlus && id === "review" && dueCount > 0;
+          return (
+            <TouchablePanel
+              key={id}
+              label={hasDueBadge ? `${spokenTitle}, ${dueCount} due` : spokenTitle + lockSuffix}
+              onPress={() => openPath(`/${id}`)}
+              style={[styles.mode, { flexBasis: hasLargeText ? "45%" : 0 }]}
+            >
+              <View style={styles.topRow}>
+                <Icon name={icon} size={26} color={tints[tint].foreground} />
+                {!hasPlus && <Icon name="lock-closed" size={16} />}
+                {hasDueBadge && (
+                  <Chip
+                    tint={tint}
+                    label={dueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(dueCount)}
+                  />
+                )}
+              </View>
+              <AppText variant="rowTitle">{title}</AppText>
+            </TouchablePanel>
+          );
+        })}
+      </View>
+      <TouchablePanel
+        label={`Advanced Tables${lockSuffix}`}
+        onPress={() => openPath("/advanced")}
+        style={styles.advanced}
+      >
+        <Row
+          title="Advanced Tables"
+          detail="Conventions, play, duplicate"
+          leading={<TintedIcon {...PLUS_FEATURES.advanced} />}
+          status={!hasPlus && <Chip tint="gold" icon="lock-closed" label="Plus" />}
+          trailing={hasPlus && <Icon name="chevron-forward" size={18} />}
+        />
+      </TouchablePanel>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  modes: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  mode: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
+  topRow: {
+    minHeight: 28,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+  advanced: { paddingVertical: 0, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { Product } from "@/billing/billing";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { TouchablePanel } from "@/components/ui/Panel";
+import { Row } from "@/components/ui/Row";
+import { useColors } from "@/theme/AppThemeProvider";
+import { spacing } from "@/theme/tokens";
+import { describePlanOffer, formatPlanPrice, PLAN_NAMES } from "./planText";
+
+interface PlanOptionProps {
+  readonly product: Product;
+  readonly isSelected: boolean;
+  readonly isCurrent: boolean;
+  readonly isDisabled: boolean;
+  readonly onSelect: () => void;
+}
+
+export function PlanOption({
+  product,
+  isSelected,
+  isCurrent,
+  isDisabled,
+  onSelect,
+}: PlanOptionProps): ReactNode {
+  const { gold } = useColors().tints;
+  const name = PLAN_NAMES[product.id];
+  const price = formatPlanPrice(product);
+  const detail = isCurrent ? "Your current plan" : describePlanOffer(product);
+  return (
+    <TouchablePanel
+      role="radio"
+      aria-checked={isSelected}
+      label={`${name}, ${price}, ${detail}`}
+      disabled={isDisabled || isCurrent}
+      onPress={onSelect}
+      style={[
+        styles.option,
+        isSelected && { backgroundColor: gold.background, borderColor: gold.foreground },
+      ]}
+    >
+      <Row
+        title={name}
+        detail={detail}
+        leading={
+          isSelected ? (
+            <Icon name="checkmark-circle" color={gold.foreground} />
+          ) : (
+            <Icon name={isCurrent ? "ribbon-outline" : "ellipse-outline"} />
+          )
+        }
+        status={<AppText variant="button">{price}</AppText>}
+      />
+    </TouchablePanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { paddingVertical: 0, paddingHorizontal: spacing.md, borderWidth: 2 },
+});

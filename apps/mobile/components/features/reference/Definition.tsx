@@ -1,0 +1,23 @@
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { spacing } from "@/theme/tokens";
+
+export const Definition = memo(function Definition({
+  term,
+  text,
+}: {
+  term: string;
+  text: string;
+}): ReactNode {
+  return (
+    <View style={styles.definition}>
+      <AppText variant="button">{term}</AppText>
+      <AppText variant="row" isSecondary>
+        {text}
+      </AppText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ definition: { paddingVertical: spacing.md } });

@@ -1,0 +1,57 @@
+import { searchGlossary } from "@tenace/content";
+import { type ReactNode, useRef, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { Message } from "@/components/layout/Message";
+import { SearchField } from "@/components/ui/SearchField";
+import { TintedIcon } from "@/components/ui/TintedIcon";
+import { useColors } from "@/theme/AppThemeProvider";
+import { layout, spacing } from "@/theme/tokens";
+import { Definition } from "./Definition";
+
+function Separator(): ReactNode {
+  return <View style={{ height: 1, backgroundColor: useColors().border }} />;
+}
+
+function NoMatches(): ReactNode {
+  return (
+    <Message
+      picture={<TintedIcon icon="search" tint="neutral" size={56} />}
+      title="No matching term"
+      detail="Check the spelling, or try a shorter word."
+    />
+  );
+}
+
+export function GlossaryList(): ReactNode {
+  const [query, setQuery] = useState("");
+  const listRef = useRef<FlatList>(null);
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField label="Search the glossary" query={query} onChangeQuery={changeQuery} />
+      </View>
+      <FlatList
+        ref={listRef}
+        data={searchGlossary(query)}
+        renderItem={({ item: entry }) => <Definition term={entry.term} text={entry.definition} />}
+        ItemSeparatorComponent={Separator}
+        ListEmptyComponent={NoMatches}
+        windowSize={5}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: layout.pageMargin, paddingVertical: spacing.xs },
+  list: { paddingHorizontal: layout.pageMargin },
+});

@@ -1,0 +1,66 @@
+import { getReviewQueue, type ReviewQueue } from "@tenace/learning-engine";
+import type { ReactNode } from "react";
+import { Message } from "@/components/layout/Message";
+import { Screen, ScreenBody, ScreenFooter } from "@/components/layout/Screen";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { TintedIcon } from "@/components/ui/TintedIcon";
+import { useAppNavigation } from "@/navigation/useAppNavigation";
+import { useProgress } from "@/progress/useProgress";
+import { useToday } from "@/services/services";
+import { formatCount, formatMonthAndDay } from "@/text/format";
+import { PLUS_FEATURES } from "../paywall/plusFeatures";
+import { CardFan } from "../table/CardFan";
+import { DueItemList } from "./DueItemList";
+import { ReviewForecast } from "./ReviewForecast";
+
+function getHeadline({ dueEntries, upcomingEntries: [nextEntry] }: ReviewQueue): string {
+  if (dueEntries.length > 0) return `${formatCount(dueEntries.length, "item")} due`;
+  return nextEntry
+    ? `Nothing due — next item on ${formatMonthAndDay(nextEntry.dueAt)}`
+    : "No mistakes yet";
+}
+
+export function ReviewOverview({
+  onStart,
+}: {
+  onStart: (itemKeys: readonly string[]) => void;
+}): ReactNode {
+  const { goBack, openPath } = useAppNavigation();
+  const today = useToday();
+  const queue = getReviewQueue(useProgress(), today, true);
+  const { dueEntries, upcomingEntries } = queue;
+  const hasDueItems = dueEntries.length > 0;
+  return (
+    <Screen>
+      <ScreenHeader title="Mistake review" onBack={goBack} />
+      <ScreenBody>
+        <Message
+          picture={
+            hasDueItems ? (
+              <TintedIcon {...PLUS_FEATURES.review} size={56} />
+            ) : (
+              <CardFan cards={["SA", "HA", "CA", "DA"]} cardWidth={76} />
+            )
+          }
+          title={getHeadline(queue)}
+          detail="Each miss comes back at longer gaps until you know it for good."
+        />
+        {(hasDueItems || upcomingEntries.length > 0) && (
+          <ReviewForecast upcomingEntries={upcomingEntries} today={today} />
+        )}
+        {hasDueItems && <DueItemList entries={dueEntries} />}
+      </ScreenBody>
+      <ScreenFooter>
+        {hasDueItems ? (
+          <ActionButton
+            label="Start"
+            onPress={() => onStart(dueEntries.map(({ itemKey }) => itemKey))}
+          />
+        ) : (
+          <ActionButton label="Deal some fresh hands" onPress={() => openPath("/endless")} />
+        )}
+      </ScreenFooter>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Lesson } from "@tenace/content";
+import type { LessonProgress } from "@tenace/learning-engine";
+import type { ReactNode } from "react";
+import { Chip } from "@/components/ui/Chip";
+import { TouchableRow } from "@/components/ui/Row";
+import { type IconAppearance, TintedIcon } from "@/components/ui/TintedIcon";
+import { formatCount } from "@/text/format";
+
+interface LessonState {
+  readonly lesson: Lesson;
+  readonly lessonProgress: LessonProgress | undefined;
+  readonly isNext: boolean;
+  readonly isLocked: boolean;
+}
+
+interface LessonStatus extends IconAppearance {
+  readonly chipLabel?: string;
+  readonly spokenStatus?: string;
+}
+
+function getLessonStatus({ lesson, lessonProgress, isNext, isLocked }: LessonState): LessonStatus {
+  if (isLocked)
+    return {
+      icon: "lock-closed",
+      tint: "gold",
+      chipLabel: "Plus",
+      spokenStatus: "locked, needs Plus",
+    };
+  if (isNext) return { icon: "play", tint: "blue", chipLabel: "Up next", spokenStatus: "up next" };
+  if (!lessonProgress?.completed)
+    return { icon: lesson.kind === "cards" ? "book-outline" : "help", tint: "neutral" };
+  if (lesson.kind === "cards")
+    return { icon: "checkmark", tint: "green", spokenStatus: "completed" };
+  const itemCount = lesson.loadPack().items.length;
+  return {
+    icon: "checkmark",
+    tint: "green",
+    chipLabel: `${lessonProgress.bestScore}/${itemCount}`,
+    spokenStatus: `best score ${lessonProgress.bestScore} of ${itemCount}`,
+  };
+}
+
+export function LessonRow({ onPress, ...state }: LessonState & { onPress: () => void }): ReactNode {
+  const { title, items, coachingCards = [] } = state.lesson.loadPack();
+  const { icon, tint, chipLabel, spokenStatus } = getLessonStatus(state);
+  const detail =
+    state.lesson.kind === "cards"
+      ? `Coaching cards · ${formatCount(coachingCards.length, "card")}`
+      : `Quiz · ${formatCount(items.length, "question")}`;
+  return (
+    <TouchableRow
+      title={title}
+      detail={detail}
+      spokenStatus={spokenStatus}
+      onPress={onPress}
+      leading={<TintedIcon icon={icon} tint={tint} size={34} isRound />}
+      status={chipLabel && <Chip label={chipLabel} tint={tint} />}
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import {
+  formatCall,
+  getSeatToCall,
+  isAuctionComplete,
+  listSeatedCalls,
+  SEAT_NAMES,
+  type Seat,
+} from "@tenace/bridge-engine";
+import type { TableAuction } from "@tenace/content";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { toSpokenText } from "@/text/spokenText";
+import { useColors } from "@/theme/AppThemeProvider";
+import { maxFontScale, radius, spacing } from "@/theme/tokens";
+
+const COLUMN_SEATS: readonly Seat[] = ["W", "N", "E", "S"];
+/** Just under a quarter, so that pixel rounding never wraps the fourth column. */
+const CELL_WIDTH_PERCENT = 24.9;
+
+const VULNERABILITY_LABELS: Record<TableAuction["vulnerability"], string | null> = {
+  none: null,
+  NS: "North-South vulnerable",
+  EW: "East-West vulnerable",
+  both: "Both sides vulnerable",
+};
+
+function describeAuction(auction: TableAuction, learnerSeat: Seat | undefined): string {
+  const parts = [
+    "Auction",
+    learnerSeat && `You are ${SEAT_NAMES[learnerSeat]}`,
+    VULNERABILITY_LABELS[auction.vulnerability],
+    ...listSeatedCalls(auction).map(({ seat, call }) => `${SEAT_NAMES[seat]}: ${formatCall(call)}`),
+    !isAuctionComplete(auction) && `${SEAT_NAMES[getSeatToCall(auction)]} to call`,
+  ];
+  return toSpokenText(parts.filter(Boolean).join(". "));
+}
+
+/** The calls in four columns. A question mark shows when `learnerSeat` is to call. */
+export function AuctionGrid({
+  auction,
+  learnerSeat,
+}: {
+  auction: TableAuction;
+  learnerSeat?: Seat;
+}): ReactNode {
+  const colors = useColors();
+  const accentColor = colors.tints.blue.foreground;
+  const cellProps = {
+    isCentered: true,
+    maxFontSizeMultiplier: maxFontScale.grid,
+    style: styles.cell,
+  };
+  const calls = auction.calls.map((call, index) => ({ call, callNumber: index + 1 }));
+  const vulnerabilityLabel = VULNERABILITY_LABELS[auction.vulnerability];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={describeAuction(auction, learnerSeat)}
+      style={[styles.grid, { backgroundColor: colors.inset, borderColor: colors.border }]}
+    >
+      <View style={styles.cells}>
+        {COLUMN_SEATS.map((seat) => (
+          <AppText
+            key={seat}
+            variant="label"
+            color={seat === learnerSeat ? accentColor : colors.secondaryText}
+            {...cellProps}
+          >
+            {seat === learnerSeat ? `You (${seat})` : SEAT_NAMES[seat]}
+          </AppText>
+        ))}
+      </View>
+      <View style={styles.cells}>
+        <View style={{ width: `${CELL_WIDTH_PERCENT * COLUMN_SEATS.indexOf(auction.dealer)}%` }} />
+        {calls.map(({ call, callNumber }) => (
+          <AppText
+            key={callNumber}
+            variant={call === "Pass" ? "row" : "rowTitle"}
+            isSecondary={call === "Pass"}
+            {...cellProps}
+          >
+            {call === "XX" ? "Redbl" : formatCall(call)}
+          </AppText>
+        ))}
+        {!isAuctionComplete(auction) && getSeatToCall(auction) === learnerSeat && (
+          <AppText variant="rowTitle" color={accentColor} {...cellProps}>
+            ?
+          </AppText>
+        )}
+      </View>
+      {vulnerabilityLabel && (
+        <AppText variant="detail" color={colors.tints.red.foreground} isCentered>
+          {vulnerabilityLabel}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    alignSelf: "center",
+    width: "92%",
+    maxWidth: 340,
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.button,
+    borderWidth: 1,
+  },
+  cells: { flexDirection: "row", flexWrap: "wrap" },
+
+  cell: { width: `${CELL_WIDTH_PERCENT}%` },
+});

@@ -1,0 +1,58 @@
+import type { Card } from "@tenace/bridge-engine";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Entrance } from "@/components/ui/Entrance";
+import { spacing } from "@/theme/tokens";
+import { calculateHandLayout, isSuitBoundary, SUIT_GAP } from "./handLayout";
+import type { CardSize } from "./PlayingCard";
+import { type CardScale, useTableMetrics } from "./tableMetrics";
+
+/** The part of each slot that separates a card from its neighbors. */
+export const CARD_GAP = 2;
+
+interface CardRowsProps {
+  readonly cards: readonly Card[];
+  readonly scale: CardScale;
+  readonly renderCard: (card: Card, size: CardSize) => ReactNode;
+}
+
+/** Deals `cards` into one or two centered rows that fit the table. */
+export function CardRows({ cards, scale, renderCard }: CardRowsProps): ReactNode {
+  const { tableWidth, cardSizes } = useTableMetrics();
+  const { rows, slotWidth } = calculateHandLayout(cards, tableWidth, cardSizes[scale].width);
+  const size = { width: slotWidth - CARD_GAP, height: cardSizes[scale].height };
+
+  function renderRow(row: readonly Card[] | undefined, offsetY: number): ReactNode {
+    if (!row) return null;
+    return (
+      <Entrance offsetY={offsetY} style={styles.row}>
+        {row.map((card, index) => (
+          <View
+            key={card}
+            style={[
+              styles.slot,
+              { width: slotWidth },
+              isSuitBoundary(row, index) && styles.suitStart,
+            ]}
+          >
+            {renderCard(card, size)}
+          </View>
+        ))}
+      </Entrance>
+    );
+  }
+
+  return (
+    <View style={styles.rows}>
+      {renderRow(rows[0], -spacing.lg)}
+      {renderRow(rows[1], -spacing.xxl)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rows: { alignItems: "center", gap: spacing.xs + CARD_GAP },
+  row: { flexDirection: "row" },
+  slot: { alignItems: "center" },
+  suitStart: { marginLeft: SUIT_GAP },
+});

@@ -1,0 +1,92 @@
+import { describeCard, parseHand } from "@tenace/bridge-engine";
+import { type Diagram, getLearnerSeat, type Illustration } from "@tenace/content";
+import { getQuestionFrame } from "@tenace/learning-engine";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@/theme/tokens";
+import { AuctionGrid } from "./AuctionGrid";
+import { BoardScoresView } from "./BoardScoresView";
+import { Compass } from "./Compass";
+import { DealStatus } from "./DealStatus";
+import { DealTable } from "./DealTable";
+import { HandView } from "./HandView";
+import { SeatMarker } from "./SeatMarker";
+import { SuitLayoutView } from "./SuitLayoutView";
+import { describeHand } from "./spokenHand";
+import { TrickView } from "./TrickView";
+
+interface IllustrationViewProps {
+  readonly illustration: Illustration;
+  /** Uses less height, for a table that shares the screen with a long text. */
+  readonly isCompact?: boolean;
+  readonly showsPoints?: boolean;
+}
+
+export function hasIllustration({
+  hand,
+  cards,
+  trick,
+  auction,
+  diagram,
+  suitLayout,
+  boardScores,
+}: Illustration): boolean {
+  return [hand, cards, trick, auction, diagram, suitLayout, boardScores].some(Boolean);
+}
+
+function StaticDeal({ diagram, isCompact }: { diagram: Diagram; isCompact: boolean }): ReactNode {
+  const frame = getQuestionFrame(diagram);
+  return (
+    <>
+      <DealStatus diagram={diagram} tally={frame.tally} />
+      <DealTable diagram={diagram} frame={frame} isCompact={isCompact} />
+    </>
+  );
+}
+
+/** Draws the illustration fields of a coaching card or a multiple-choice item. */
+export function IllustrationView({
+  illustration,
+  isCompact = false,
+  showsPoints,
+}: IllustrationViewProps): ReactNode {
+  const { hand: handText, cards, trick, auction, diagram, suitLayout, boardScores } = illustration;
+  const scale = isCompact ? "medium" : "large";
+  const hand = handText === undefined ? undefined : parseHand(handText);
+  const learnerSeat = diagram ? getLearnerSeat(diagram) : hand && "S";
+  return (
+    <View style={styles.illustration}>
+      {auction && <AuctionGrid auction={auction} learnerSeat={learnerSeat} />}
+      {diagram && <StaticDeal diagram={diagram} isCompact={isCompact} />}
+      {suitLayout && <SuitLayoutView suitLayout={suitLayout} scale={scale} />}
+      {boardScores && <BoardScoresView boardScores={boardScores} />}
+      {trick && (
+        <Compass
+          renderSeat={(seat) => (
+            <SeatMarker seat={seat} caption={seat === trick.leader ? "Led" : undefined} />
+          )}
+        >
+          <TrickView trick={trick} scale={hand ? "small" : scale} />
+        </Compass>
+      )}
+      {cards && (
+        <HandView
+          cards={cards}
+          spokenLabel={cards.map(describeCard).join(", ")}
+          scale={scale}
+          showsPoints={showsPoints}
+        />
+      )}
+      {hand && (
+        <HandView
+          cards={hand}
+          spokenLabel={describeHand("Your hand", hand)}
+          scale={scale}
+          showsPoints={showsPoints}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ illustration: { alignItems: "center", gap: spacing.md } });

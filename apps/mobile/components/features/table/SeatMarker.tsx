@@ -1,0 +1,87 @@
+import { SEAT_NAMES, type Seat } from "@tenace/bridge-engine";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { useColors } from "@/theme/AppThemeProvider";
+import { maxFontScale, radius, spacing, textVariants } from "@/theme/tokens";
+
+export const SEAT_MARKER_SIZE = 40;
+
+const CARD_BACK_STEPS = [-1, 1, 0];
+
+interface SeatMarkerProps {
+  readonly seat: Seat;
+  readonly caption?: string;
+  readonly isActive?: boolean;
+  /** Draws face-down cards behind the marker. */
+  readonly hasCardBacks?: boolean;
+}
+
+export function SeatMarker({
+  seat,
+  caption,
+  isActive = false,
+  hasCardBacks = false,
+}: SeatMarkerProps): ReactNode {
+  const colors = useColors();
+  const circleColors = isActive
+    ? { backgroundColor: colors.active, borderColor: colors.tints.blue.foreground }
+    : { backgroundColor: colors.surface, borderColor: colors.strongBorder };
+  const spokenLabel = [SEAT_NAMES[seat], caption, hasCardBacks && "cards face down"]
+    .filter(Boolean)
+    .join(", ");
+  return (
+    <View accessible role="img" aria-label={spokenLabel} style={styles.marker}>
+      {hasCardBacks &&
+        CARD_BACK_STEPS.map((step) => (
+          <View
+            key={step}
+            style={[
+              styles.cardBack,
+              {
+                backgroundColor: colors.cardBack,
+                borderColor: colors.cardFace,
+                transform: [{ translateX: step * 13 }, { rotate: `${step * 14}deg` }],
+              },
+            ]}
+          />
+        ))}
+      <View
+        style={[styles.circle, hasCardBacks ? { borderColor: colors.transparent } : circleColors]}
+      >
+        <AppText
+          variant="button"
+          color={isActive || hasCardBacks ? colors.onActive : colors.text}
+          fixedSize={textVariants.button.fontSize}
+        >
+          {seat}
+        </AppText>
+      </View>
+      {caption !== undefined && (
+        <AppText variant="detail" isSecondary maxFontSizeMultiplier={maxFontScale.grid}>
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { alignItems: "center", gap: spacing.xs / 2 },
+  circle: {
+    width: SEAT_MARKER_SIZE,
+    height: SEAT_MARKER_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.round,
+    borderWidth: 2,
+  },
+  cardBack: {
+    position: "absolute",
+    top: 0,
+    width: 30,
+    height: SEAT_MARKER_SIZE,
+    borderRadius: radius.card,
+    borderWidth: 2,
+  },
+});

@@ -1,0 +1,56 @@
+import { formatCard, parseHolding, SEAT_NAMES, type Seat } from "@tenace/bridge-engine";
+import type { SuitLayout } from "@tenace/content";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { toSpokenText } from "@/text/spokenText";
+import { spacing } from "@/theme/tokens";
+import { CARD_GAP } from "./CardRows";
+import { Compass } from "./Compass";
+import { PlayingCard } from "./PlayingCard";
+import { SeatMarker } from "./SeatMarker";
+import { type CardScale, useTableMetrics } from "./tableMetrics";
+
+/** One suit around the table. A seat without a holding is concealed. */
+export function SuitLayoutView({
+  suitLayout,
+  scale,
+}: {
+  suitLayout: SuitLayout;
+  scale: CardScale;
+}): ReactNode {
+  const { suit, holdings } = suitLayout;
+  const size = useTableMetrics().cardSizes[holdings.E || holdings.W ? "small" : scale];
+
+  function renderSeat(seat: Seat): ReactNode {
+    const ranks = holdings[seat];
+    if (ranks === undefined) return <SeatMarker seat={seat} />;
+    const cards = parseHolding(suit, ranks);
+    const spokenCards = toSpokenText(cards.map(formatCard).join(", ")) || "none";
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label={`${SEAT_NAMES[seat]}: ${spokenCards}`}
+        style={styles.seat}
+      >
+        <AppText variant="label" isSecondary>
+          {SEAT_NAMES[seat]}
+        </AppText>
+        <View style={styles.cards}>
+          {cards.map((card) => (
+            <PlayingCard key={card} card={card} {...size} />
+          ))}
+          {cards.length === 0 && <AppText variant="rowTitle">None</AppText>}
+        </View>
+      </View>
+    );
+  }
+
+  return <Compass renderSeat={renderSeat} />;
+}
+
+const styles = StyleSheet.create({
+  seat: { maxWidth: "100%", alignItems: "center", gap: spacing.xs, paddingHorizontal: spacing.xs },
+  cards: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: CARD_GAP },
+});

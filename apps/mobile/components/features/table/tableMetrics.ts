@@ -1,0 +1,41 @@
+import { createContext, use } from "react";
+import { layout, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
+import type { CardSize } from "./PlayingCard";
+
+/** The horizontal space that a frame around the table, such as a coaching card, takes from it. */
+export const TableInsetContext = createContext(0);
+
+export type CardScale = "small" | "medium" | "large";
+
+interface TableMetrics {
+  readonly tableWidth: number;
+  readonly cardSizes: Readonly<Record<CardScale, CardSize>>;
+}
+
+const SHORT_CARD_SIZES = {
+  small: { width: 30, height: 42 },
+  medium: { width: layout.minTouchSize, height: 48 },
+  large: { width: layout.minTouchSize, height: 56 },
+};
+const REGULAR_CARD_SIZES = {
+  small: { width: 36, height: 52 },
+  medium: { width: 46, height: 58 },
+  large: { width: 56, height: 72 },
+};
+const WIDE_CARD_SIZES = {
+  small: { width: 50, height: 70 },
+  medium: { width: 60, height: 80 },
+  large: { width: 72, height: 98 },
+};
+
+export function useTableMetrics(): TableMetrics {
+  const { columnWidth, isNarrow, isShort, isWide } = useViewport();
+  // On the narrowest phones, seven 44-point cards need nearly the whole width.
+  const margin = isNarrow ? spacing.xs : spacing.lg;
+  const tallCardSizes = isWide ? WIDE_CARD_SIZES : REGULAR_CARD_SIZES;
+  return {
+    tableWidth: columnWidth - use(TableInsetContext) - margin,
+    cardSizes: isShort ? SHORT_CARD_SIZES : tallCardSizes,
+  };
+}

@@ -1,0 +1,44 @@
+import { type DrillResults, getAccuracy } from "@tenace/learning-engine";
+import type { ReactNode } from "react";
+import { ButtonPair } from "@/components/ui/ButtonPair";
+import { FigureTiles } from "@/components/ui/FigureTiles";
+import { useAppNavigation } from "@/navigation/useAppNavigation";
+import { formatPercent } from "@/text/format";
+import { Summary } from "../results/Summary";
+
+interface TimedResultsProps {
+  readonly results: DrillResults;
+  readonly previousBestScore: number;
+  readonly onPlayAgain: () => void;
+}
+
+export function TimedResults({
+  results,
+  previousBestScore,
+  onPlayAgain,
+}: TimedResultsProps): ReactNode {
+  const { goBack } = useAppNavigation();
+  const score = results.tally.correctCount;
+  const figures = [
+    { label: "Score", value: String(score) },
+    { label: "Accuracy", value: formatPercent(getAccuracy(results.tally)) },
+    { label: "Best", value: String(Math.max(score, previousBestScore)) },
+  ];
+  return (
+    <Summary
+      title="Timed challenge"
+      results={results}
+      headline="Run finished"
+      achievement={score > previousBestScore ? "New best" : undefined}
+      listsExplanations
+      footer={
+        <ButtonPair
+          secondary={{ label: "Done", onPress: goBack }}
+          primary={{ label: "Play again", onPress: onPlayAgain }}
+        />
+      }
+    >
+      <FigureTiles figures={figures} />
+    </Summary>
+  );
+}

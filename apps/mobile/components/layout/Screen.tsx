@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { TapGuard } from "@/components/ui/TapGuard";
+import { useColors } from "@/theme/AppThemeProvider";
+import { layout, spacing } from "@/theme/tokens";
+
+interface ScreenProps {
+  /** Drawn across the whole window, behind the content column. */
+  readonly backdrop?: ReactNode;
+  readonly children: ReactNode;
+}
+
+interface ScreenBodyProps {
+  /** Set when no footer or tab bar lies between the content and the home indicator. */
+  readonly reachesBottomEdge?: boolean;
+  readonly gap?: number;
+  readonly children: ReactNode;
+}
+
+/** The page background and a centered column below the status bar. */
+export function Screen({ backdrop, children }: ScreenProps): ReactNode {
+  const { top, left, right } = useSafeAreaInsets();
+  const backgroundColor = useColors().page;
+  return (
+    <View
+      style={[
+        styles.page,
+        { backgroundColor, paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      {backdrop}
+      <TapGuard style={styles.column}>{children}</TapGuard>
+    </View>
+  );
+}
+
+export function ScreenBody({
+  reachesBottomEdge = false,
+  gap = spacing.lg,
+  children,
+}: ScreenBodyProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const paddingBottom = spacing.lg + (reachesBottomEdge ? bottom : 0);
+  return (
+    <ScrollView contentContainerStyle={[styles.body, { gap, paddingBottom }]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>{children}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, overflow: "hidden" },
+  column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: layout.maxColumnWidth },
+  body: { flexGrow: 1, paddingHorizontal: layout.pageMargin, paddingTop: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: layout.pageMargin, paddingTop: spacing.sm },
+});

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useColors } from "@/theme/AppThemeProvider";
+import type { TintName } from "@/theme/palettes";
+import { radius, spacing } from "@/theme/tokens";
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+
+interface ChipProps {
+  readonly label: string;
+  readonly tint: TintName;
+  readonly icon?: IconName;
+}
+
+export function Chip({ label, tint, icon }: ChipProps): ReactNode {
+  const { foreground, background } = useColors().tints[tint];
+  return (
+    <View style={[styles.chip, { backgroundColor: background }]}>
+      {icon && <Icon name={icon} size={14} color={foreground} />}
+      <AppText variant="detailBold" color={foreground} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+export function ChipGroup({
+  isCentered = false,
+  children,
+}: {
+  isCentered?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  return <View style={[styles.group, isCentered && styles.centered]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.chip,
+  },
+  label: { flexShrink: 1 },
+  group: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  centered: { justifyContent: "center" },
+});

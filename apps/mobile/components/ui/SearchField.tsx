@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { StyleSheet, TextInput, View } from "react-native";
+import { useAppTheme } from "@/theme/AppThemeProvider";
+import { layout, maxFontScale, radius, spacing, textVariants } from "@/theme/tokens";
+import { Icon } from "./Icon";
+import { IconButton } from "./IconButton";
+
+interface SearchFieldProps {
+  readonly label: string;
+  readonly query: string;
+  readonly onChangeQuery: (query: string) => void;
+}
+
+export function SearchField({ label, query, onChangeQuery }: SearchFieldProps): ReactNode {
+  const { colors, isDark } = useAppTheme();
+  return (
+    <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <Icon name="search" size={20} />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.secondaryText}
+        value={query}
+        onChangeText={onChangeQuery}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        keyboardAppearance={isDark ? "dark" : "light"}
+        maxFontSizeMultiplier={maxFontScale.text}
+        style={[styles.input, { color: colors.text }]}
+      />
+      {query !== "" && (
+        <IconButton icon="close" label="Clear search" onPress={() => onChangeQuery("")} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: spacing.md,
+    borderRadius: radius.button,
+    borderWidth: 1,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: layout.minTouchSize + spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingBottom: 0,
+    fontFamily: textVariants.body.fontFamily,
+    fontSize: textVariants.body.fontSize,
+  },
+});

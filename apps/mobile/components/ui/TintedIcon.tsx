@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useColors } from "@/theme/AppThemeProvider";
+import type { TintName } from "@/theme/palettes";
+import { Icon, type IconName } from "./Icon";
+
+export interface IconAppearance {
+  readonly icon: IconName;
+  readonly tint: TintName;
+}
+
+interface TintedIconProps extends IconAppearance {
+  readonly size?: number;
+  readonly isRound?: boolean;
+}
+
+export function TintedIcon({ icon, tint, size = 40, isRound = false }: TintedIconProps): ReactNode {
+  const { foreground, background } = useColors().tints[tint];
+  const borderRadius = size / (isRound ? 2 : 4);
+  return (
+    <View
+      style={[
+        styles.frame,
+        { width: size, height: size, borderRadius, backgroundColor: background },
+      ]}
+    >
+      <Icon name={icon} size={Math.round(size * 0.55)} color={foreground} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { alignItems: "center", justifyContent: "center" } });

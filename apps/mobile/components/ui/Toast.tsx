@@ -1,0 +1,52 @@
+import { createContext, type ReactNode, useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useRequiredContext } from "@/services/useRequiredContext";
+import { layout } from "@/theme/tokens";
+import { Entrance } from "./Entrance";
+import { Notice, type NoticeContent } from "./Notice";
+
+const TOAST_DURATION_MS = 3500;
+
+/** Shows a toast, or hides the current one for null. */
+type SetToast = (toast: NoticeContent | null) => void;
+
+const ToastContext = createContext<SetToast | null>(null);
+
+export function useToast(): SetToast {
+  return useRequiredContext(ToastContext, "ToastContext");
+}
+
+/** Hosts one short-lived notice over the top of the screen. It never blocks a tap. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<NoticeContent | null>(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!toast) return;
+    const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && (
+        <Entrance key={toast.message} offsetY={-16} style={[styles.toast, { top: insets.top }]}>
+          <Notice {...toast} />
+        </Entrance>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: "absolute",
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: layout.maxColumnWidth,
+    paddingHorizontal: layout.pageMargin / 2,
+    pointerEvents: "none",
+  },
+});

@@ -1,0 +1,18 @@
+import { registerRootComponent } from "expo";
+import { ENTITLEMENT_FORMAT } from "@/billing/entitlementFormat";
+import { createStoreBilling } from "@/billing/store/createStoreBilling";
+import { systemClock } from "@/services/clock";
+import type { Services } from "@/services/services";
+import { readDocument } from "@/storage/storedDocument";
+import { App } from "./App";
+
+const services: Services = {
+  billing: createStoreBilling({
+    getNow: systemClock.getNow,
+    getCachedEntitlement: () => readDocument(ENTITLEMENT_FORMAT),
+  }),
+  clock: systemClock,
+  getRandomNumber: Math.random,
+};
+
+registerRootComponent(() => <App services={services} />);

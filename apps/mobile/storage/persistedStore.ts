@@ -1,0 +1,89 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createStore, type StoreApi } from "zustand";
+import { type PersistStorage, persist } from "zustand/middleware";
+import {
+  type DocumentFormat,
+  readDocument,
+  UnreadableDocumentError,
+  writeDocument,
+} from "./storedDocument";
+import { createWriteQueue } from "./writeQueue";
+
+export type LoadFailure = "readFailed" | UnreadableDocumentError["reason"];
+
+export interface StorageStatus {
+  readonly loadState: "loading" | "ready" | LoadFailure;
+  readonly hasWriteFailed: boolean;
+}
+
+export interface StorageControls {
+  readonly status: StoreApi<StorageStatus>;
+  /** Reads the stored document. A failure is reported in `status`, never as a rejection. */
+  load(): Promise<void>;
+  /** Moves an unreadable document to a backup key, then loads the initial state. */
+  archiveDocument(now: Date): Promise<void>;
+  retryWrite(): Promise<void>;
+}
+
+export interface PersistedStore<State> extends StorageControls {
+  readonly state: StoreApi<State>;
+}
+
+export function createPersistedStore<State extends object>(
+  format: DocumentFormat<State>,
+): PersistedStore<State> {
+  const { key, version } = format;
+  const status = createStore<StorageStatus>(() => ({
+    loadState: "loading",
+    hasWriteFailed: false,
+  }));
+  const writeQueue = createWriteQueue<State>(
+    (nextState) => writeDocument(format, nextState),
+    (hasWriteFailed) => status.setState({ hasWriteFailed }),
+  );
+
+  const storage: PersistStorage<State> = {
+    async getItem() {
+      const storedState = await readDocument(format);
+      return storedState && { version, state: storedState };
+    },
+    setItem(_, value) {
+      // A write before a successful read would replace the stored document with the initial state.
+      if (status.getState().loadState === "ready") writeQueue.enqueue(value.state);
+    },
+    removeItem: () => AsyncStorage.removeItem(key),
+  };
+
+  const state = createStore<State>()(
+    persist(() => format.initialState, {
+      name: key,
+      version,
+      storage,
+      skipHydration: true,
+      onRehydrateStorage: () => (loadedState, error) => {
+        const failure = error instanceof UnreadableDocumentError ? error.reason : "readFailed";
+        status.setState({ loadState: loadedState ? "ready" : failure });
+      },
+    }),
+  );
+
+  async function load(): Promise<void> {
+    await state.persist.rehydrate();
+  }
+
+  async function archiveDocument(now: Date): Promise<void> {
+    const { loadState } = status.getState();
+    if (loadState !== "damaged" && loadState !== "newerFormat") return;
+    status.setState({ loadState: "loading" });
+    try {
+      const text = await AsyncStorage.getItem(key);
+      await AsyncStorage.setItem(`${key}.backup.${now.toISOString()}`, text ?? "");
+      await AsyncStorage.removeItem(key);
+      await load();
+    } catch {
+      status.setState({ loadState: "readFailed" });
+    }
+  }
+
+  return { state, status, load, archiveDocument, retryWrite: writeQueue.flush };
+}
