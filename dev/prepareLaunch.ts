@@ -1,3 +1,4 @@
+import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
 import { parse } from "expo-linking";
 import { z } from "zod";
 import { ENTITLEMENT_FORMAT } from "@/billing/entitlementFormat";
@@ -5,7 +6,6 @@ import { readDocument } from "@/storage/storedDocument";
 import { createDevServices, type DevServices } from "./devServices";
 import { FAKE_STORE_BEHAVIORS } from "./fakeBilling";
 import { SCENARIOS } from "./scenarios";
-import { createSeededRandom } from "./seededRandom";
 
 const launchOptionsSchema = z.object({
   /** Scenario names, separated by commas. */

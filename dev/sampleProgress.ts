@@ -1,4 +1,5 @@
 import { getLegalCards, OPENING_CALLS } from "@tenace/bridge-engine";
+import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
 import { getDiagramPosition, type Item, listRoomLessons, listRooms } from "@tenace/content";
 import {
   completeLesson,
@@ -12,7 +13,6 @@ import {
   recordTimedRun,
 } from "@tenace/learning-engine";
 import dayjs from "dayjs";
-import { createSeededRandom } from "./seededRandom";
 
 function findWrongAnswer(item: Item): string {
   if (item.kind === "mc") return item.options.find((option) => option !== item.answer) as string;
