@@ -4,9 +4,11 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/apps/mobile", "<rootDir>/dev"],
-    testMatch: ["**/*.test.ts?(x)"],
+    testMatch: ["**/*.test.ts?(x)", `**/*.test.${platform}.ts?(x)`],
     moduleNameMapper: { ...preset.moduleNameMapper, "^@/(.*)$": "<rootDir>/apps/mobile/$1" },
     setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/apps/mobile/test/setup.ts"],
+    setupFilesAfterEnv: ["<rootDir>/apps/mobile/test/failOnConsole.ts"],
+    clearMocks: true,
   };
 }
 

@@ -9,3 +9,12 @@ jest.mock("react-native-reanimated/mock", () => ({
 }));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  notificationAsync: jest.fn(async () => {}),
+}));
+jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => {}) }));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);

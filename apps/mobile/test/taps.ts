@@ -1,0 +1,48 @@
+import type { Item } from "@tenace/content";
+import { chooseAnswer } from "@tenace/dev/sampleProgress";
+import { formatAnswer } from "@tenace/learning-engine";
+import { fireEventAsync, screen } from "@testing-library/react-native";
+import type { ReactTestInstance } from "react-test-renderer";
+import { toSpokenText } from "@/text/spokenText";
+import { waitUntilInteractive } from "./device";
+
+/** A control's spoken label, such as "1 notrump". */
+export type Label = string | RegExp;
+
+/** Throws unless exactly one control with `label` is on the visible screen. */
+export function getControl(label: Label): ReactTestInstance {
+  const controls = screen.getAllByLabelText(label).filter(({ type }) => String(type) !== "Text");
+  const [control] = controls;
+  if (!control || controls.length > 1)
+    throw new Error(`Expected 1 control with the label ${label}; found ${controls.length}`);
+  return control;
+}
+
+export async function tapElement(element: ReactTestInstance): Promise<void> {
+  await fireEventAsync.press(element);
+  await waitUntilInteractive();
+}
+
+export async function tapControl(label: Label): Promise<void> {
+  await tapElement(getControl(label));
+}
+
+export function getAnswerLabel(item: Item, isCorrect: boolean): string {
+  return toSpokenText(formatAnswer(item, chooseAnswer(item, isCorrect)));
+}
+
+export async function tapCorrectAnswer(item: Item): Promise<void> {
+  await tapControl(getAnswerLabel(item, true));
+}
+
+export async function tapWrongAnswer(item: Item): Promise<void> {
+  await tapControl(getAnswerLabel(item, false));
+}
+
+/** Answers each of `items` and taps Next. The first `missCount` answers are wrong. */
+export async function answerItems(items: readonly Item[], { missCount = 0 } = {}): Promise<void> {
+  for (const [index, item] of items.entries()) {
+    await tapControl(getAnswerLabel(item, index >= missCount));
+    await tapControl("Next");
+  }
+}
