@@ -14,11 +14,14 @@ import {
 } from "@tenace/learning-engine";
 import dayjs from "dayjs";
 
+/** Returns every answer that a learner can give to `item`. */
+export function listAnswers(item: Item): readonly string[] {
+  if (item.kind === "mc") return item.options;
+  return item.kind === "bid" ? OPENING_CALLS : getLegalCards(getDiagramPosition(item.diagram));
+}
+
 function findWrongAnswer(item: Item): string {
-  if (item.kind === "mc") return item.options.find((option) => option !== item.answer) as string;
-  const answers: readonly string[] =
-    item.kind === "bid" ? OPENING_CALLS : getLegalCards(getDiagramPosition(item.diagram));
-  return answers.find((answer) => !gradeAnswer(item, answer).isCorrect) as string;
+  return listAnswers(item).find((answer) => !gradeAnswer(item, answer).isCorrect) as string;
 }
 
 export function chooseAnswer(item: Item, isCorrect: boolean): string {

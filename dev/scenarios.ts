@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { EMPTY_PROGRESS, getLocalDay, type Progress } from "@tenace/learning-engine";
+import dayjs from "dayjs";
 import type { ProductId } from "@/billing/billing";
 import { ENTITLEMENT_FORMAT } from "@/billing/entitlementFormat";
 import { PROGRESS_FORMAT } from "@/progress/progressFormat";
@@ -48,6 +49,12 @@ export const SCENARIOS: Readonly<Record<string, Scenario>> = {
   free: createPlanScenario(null),
   subscriber: createPlanScenario("yearly"),
   lifetime: createPlanScenario("lifetime"),
+  "offline-lapse": async ({ billing, clock }) => {
+    billing.setOwnedProduct("yearly");
+    const checkedAt = dayjs(clock.getNow()).subtract(8, "day").toISOString();
+    await writeDocument(ENTITLEMENT_FORMAT, { ...(await billing.getEntitlement()), checkedAt });
+    billing.setBehavior("unreachable");
+  },
   "trial-used": async ({ billing }) => billing.setTrialEligibility(false),
   returning: createProgressScenario(buildReturningProgress),
   "long-streak": createProgressScenario((now) => ({

@@ -1,0 +1,134 @@
+import { type CDPSession, expect, type Locator, type Page } from "@playwright/test";
+import type { Item } from "@tenace/content";
+import { chooseAnswer } from "@tenace/dev/sampleProgress";
+import { formatAnswer } from "@tenace/learning-engine";
+import { toSpokenText } from "@/text/spokenText";
+import { type DisplayProfile, emulateDisplay } from "./displayProfiles";
+
+/** Longer than the app's double-tap interval, and shorter than its briefest feedback. */
+const TAP_INTERVAL_MS = 400;
+const FRAME_MS = 16;
+const SWIPE_STEP_COUNT = 8;
+
+/**
+ * Operates the preview as a learner does, by touch and by accessible name. With a paused clock,
+ * time passes only inside these methods, so a toast or a countdown holds still between calls.
+ */
+export class AppDriver {
+  constructor(
+    readonly page: Page,
+    private readonly session: CDPSession,
+    private readonly isClockPaused: boolean,
+  ) {}
+
+  getControl(name: string | RegExp): Locator {
+    return (["button", "link", "radio", "switch", "tab"] as const)
+      .map((role) => this.page.getByRole(role, { name, exact: true }))
+      .reduce((union, locator) => union.or(locator))
+      .first();
+  }
+
+  /** Matches visible text, or the spoken label of a visible element. */
+  getText(text: string | RegExp): Locator {
+    return this.page
+      .getByText(text, { exact: true })
+      .or(this.page.getByLabel(text, { exact: true }))
+      .filter({ visible: true })
+      .first();
+  }
+
+  async expectText(text: string | RegExp): Promise<void> {
+    await this.waitUntilVisible(this.getText(text));
+  }
+
+  async tapControl(name: string | RegExp): Promise<void> {
+    await this.tapElement(this.getControl(name));
+  }
+
+  /** Taps the first marked term of a coaching card or an explanation. */
+  async tapGlossaryLink(): Promise<void> {
+    await this.tapElement(this.page.getByRole("link").first());
+  }
+
+  async tapAnswer(item: Item, answer: string): Promise<void> {
+    await this.tapControl(toSpokenText(formatAnswer(item, answer)));
+  }
+
+  async answerItem(item: Item, { isCorrect }: { isCorrect: boolean }): Promise<void> {
+    await this.tapAnswer(item, chooseAnswer(item, isCorrect));
+    await this.expectText(isCorrect ? "Correct" : "Incorrect");
+  }
+
+  /** Answers `items` in order, the first `missCount` of them incorrectly, and leaves each feedback. */
+  async answerItems(items: readonly Item[], { missCount = 0 } = {}): Promise<void> {
+    for (const [index, item] of items.entries()) {
+      await this.answerItem(item, { isCorrect: index >= missCount });
+      await this.tapControl(/^Next( hand)?$/);
+    }
+  }
+
+  /** Drags one finger across the middle of a phone screen. */
+  async swipeScreen(direction: "left" | "right"): Promise<void> {
+    const [startX, endX] = direction === "left" ? [310, 80] : [80, 310];
+    for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
+      await this.session.send("Input.dispatchTouchEvent", {
+        type: step === 0 ? "touchStart" : "touchMove",
+        touchPoints: [{ x: startX + ((endX - startX) * step) / SWIPE_STEP_COUNT, y: 300 }],
+      });
+    }
+    await this.session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  }
+
+  async openDevMenu(): Promise<void> {
+    await this.page.keyboard.press("`");
+    await this.expectText("Dev menu");
+  }
+
+  /** Opens the dev menu, taps one of its controls and closes it. */
+  async tapInDevMenu(controlName: string): Promise<void> {
+    await this.openDevMenu();
+    await this.tapControl(controlName);
+    await this.page.getByRole("dialog").getByRole("button", { name: "Close" }).tap();
+  }
+
+  async setDisplay(profile: DisplayProfile): Promise<void> {
+    await emulateDisplay(this.page, this.session, profile);
+    await this.waitForRender();
+  }
+
+  /** Waits for pending renders, and skips to the end of each finite CSS animation. */
+  async waitForRender(): Promise<void> {
+    await this.page.evaluate(async () => {
+      // An empty animation finishes on the next real frame, even while the page's clock is paused.
+      const waitForFrame = () => document.body.animate(null, 1).finished;
+      await waitForFrame();
+      const finiteAnimations = document
+        .getAnimations()
+        .filter(({ effect }) => Number.isFinite(effect?.getTiming().iterations));
+      for (const animation of finiteAnimations) animation.finish();
+      await waitForFrame();
+    });
+    await this.advancePausedClock(FRAME_MS);
+  }
+
+  private async tapElement(locator: Locator): Promise<void> {
+    await this.waitUntilVisible(locator);
+    await this.waitForRender();
+    await this.advancePausedClock(TAP_INTERVAL_MS);
+    await locator.tap();
+  }
+
+  private async advancePausedClock(durationMs: number): Promise<void> {
+    if (this.isClockPaused) await this.page.clock.runFor(durationMs);
+  }
+
+  private async waitUntilVisible(locator: Locator): Promise<void> {
+    const checkNextFrame = async (): Promise<boolean> => {
+      await this.advancePausedClock(FRAME_MS);
+      return locator.isVisible();
+    };
+    await expect
+      .poll(checkNextFrame, { message: `Expected ${locator} to be visible`, intervals: [50] })
+      .toBe(true);
+  }
+}

@@ -1,0 +1,34 @@
+import { getLegalCards, getSeatToPlay } from "@tenace/bridge-engine";
+import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
+import { getDiagramPosition, type Item, type PlayItem } from "@tenace/content";
+import { createHandDealer, shuffleTimedItems } from "@tenace/learning-engine";
+
+/** The `seed` launch parameter for which Endless and Timed ask the items listed here. */
+export const SEED = 3;
+
+export function listEndlessItems(itemCount: number): Item[] {
+  const dealHand = createHandDealer(createSeededRandom(SEED));
+  return Array.from({ length: itemCount }, () => dealHand("all", []));
+}
+
+export function listTimedItems(itemCount: number): Item[] {
+  return shuffleTimedItems(createSeededRandom(SEED)).slice(0, itemCount);
+}
+
+/** Returns the first value with the highest score. Throws when no score is positive. */
+export function findMaximum<Value>(
+  values: readonly Value[],
+  getScore: (value: Value) => number,
+): Value {
+  const scores = values.map(getScore);
+  const maxScore = Math.max(...scores);
+  if (maxScore <= 0)
+    throw new Error(`Expected a positive score from ${getScore}; received ${maxScore}`);
+  return values[scores.indexOf(maxScore)] as Value;
+}
+
+export function listIllegalCards({ diagram }: PlayItem): string[] {
+  const position = getDiagramPosition(diagram);
+  const legalCards = getLegalCards(position);
+  return position.hands[getSeatToPlay(position)].filter((card) => !legalCards.includes(card));
+}
