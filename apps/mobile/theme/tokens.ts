@@ -27,7 +27,7 @@ export const textVariants = {
   subheading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 24 },
   body: { fontFamily: fonts.regular, fontSize: 19, lineHeight: 25 },
   button: { fontFamily: fonts.bold, fontSize: 19, lineHeight: 23 },
-  rowTitle: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 21 },
+  rowTitle: { fontFamily: fonts.bold, fontSize: 17, lineHeight: 22 },
   row: { fontFamily: fonts.regular, fontSize: 17, lineHeight: 22 },
   detail: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 19 },
   detailBold: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 19 },

@@ -49,7 +49,7 @@ test.each([
   ["S:8643 H:AQ92 D:K5 C:AJ7", "Pass", /too strong to pass/],
   ["S:8643 H:AQ92 D:K5 C:AJ7", "1D", /^1♦.*two diamonds and three clubs/],
   ["S:8643 H:AQ92 D:K5 C:AJ7", "1H", /^1♥.*five hearts.*you have four hearts/],
-  ["S:8643 H:AQ92 D:K5 C:AJ7", "1NT", /^1NT.*15 to 17.*you have 14/],
+  ["S:8643 H:AQ92 D:K5 C:AJ7", "1NT", /^1NT.*15 to 17.*too weak.*14 high-card points/],
   ["S:AKJ52 H:K4 D:873 C:962", "1S", /^1♠.*stronger hand/],
   ["S:KQ7 H:AJ2 D:KQ83 C:954", "1D", /^1♦.*more exact bid/],
   ["S:KQ74 H:2 D:KQ83 C:AQ54", "1NT", /^1NT.*balanced.*one heart/],

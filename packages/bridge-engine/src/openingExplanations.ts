@@ -39,7 +39,9 @@ function describeRule({ lengths }: HandProfile, { call, ruleId }: OpeningBid): s
 }
 
 function explainWrongNotrump({ points, lengths }: HandProfile): string {
-  if (!isInNotrumpRange(points)) return `1NT promises 15 to 17 points, and you have ${points}.`;
+  if (!isInNotrumpRange(points)) {
+    return `1NT promises 15 to 17 points, so this hand is too ${points < 15 ? "weak" : "strong"} for it.`;
+  }
   if (isBalanced(lengths)) return "You have the points for 1NT, but the major comes first.";
   const shortSuit = SUITS.find((suit) => lengths[suit] < 2);
   const shortness = shortSuit

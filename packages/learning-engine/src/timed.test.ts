@@ -1,5 +1,5 @@
 import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
-import { findItemQuiz } from "@tenace/content";
+import { findItemQuiz, isOpeningLead } from "@tenace/content";
 import { createProgress, createTimestamp, TODAY, YESTERDAY } from "../test/builders";
 import { EMPTY_PROGRESS } from "./progress";
 import { isNewTimedBest, recordTimedRun, shuffleTimedItems, TIMED_DURATION_MS } from "./timed";
@@ -27,8 +27,9 @@ describe("the items of a run", () => {
     );
   });
 
-  test("include no table diagram", () => {
-    expect(items.filter((item) => "diagram" in item)).toEqual([]);
+  test("include no deal that is past its opening lead", () => {
+    const diagrams = items.flatMap((item) => ("diagram" in item ? [item.diagram] : []));
+    expect(diagrams.filter((diagram) => !isOpeningLead(diagram))).toEqual([]);
   });
 
   test("are ordered by the random source", () => {

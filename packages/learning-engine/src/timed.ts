@@ -1,5 +1,5 @@
 import { type RandomSource, sampleValues } from "@tenace/bridge-engine";
-import { findRoom, type Item, QUIZZES } from "@tenace/content";
+import { findRoom, type Item, isOpeningLead, QUIZZES } from "@tenace/content";
 import type { Progress, Tally } from "./progress";
 import { getAccuracy } from "./tally";
 
@@ -11,14 +11,12 @@ const MAX_SHORT_OPTION_LENGTH = 16;
 const MAX_SHORT_CALL_COUNT = 4;
 
 function isShortItem(item: Item): boolean {
-  if (item.kind !== "mc") return item.kind === "bid";
+  if (item.kind === "bid") return true;
   const callCount = item.auction?.calls.filter((call) => call !== "Pass").length ?? 0;
-  return (
-    item.diagram === undefined &&
-    item.prompt.length <= MAX_SHORT_PROMPT_LENGTH &&
-    callCount <= MAX_SHORT_CALL_COUNT &&
-    item.options.every((option) => option.length <= MAX_SHORT_OPTION_LENGTH)
-  );
+  if (item.prompt.length > MAX_SHORT_PROMPT_LENGTH || callCount > MAX_SHORT_CALL_COUNT)
+    return false;
+  if (item.kind === "play") return isOpeningLead(item.diagram);
+  return !item.diagram && item.options.every((option) => option.length <= MAX_SHORT_OPTION_LENGTH);
 }
 
 /** Returns the short items of the four beginner rooms, each once, in random order. */

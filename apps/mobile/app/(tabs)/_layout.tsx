@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { useColors } from "@/theme/AppThemeProvider";
-import { maxFontScale } from "@/theme/tokens";
+import { maxFontScale, spacing } from "@/theme/tokens";
 
 const TABS = [
   { name: "index", title: "Learn", icon: "school" },
@@ -12,13 +12,14 @@ const TABS = [
   { name: "reference", title: "Reference", icon: "book" },
 ] as const;
 
-const TAB_BAR_HEIGHT = 62;
+const TAB_BAR_HEIGHT = 66;
 
 export default function TabBarLayout(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const tabBarStyle = {
     height: TAB_BAR_HEIGHT + insets.bottom,
+    paddingTop: spacing.xs,
     backgroundColor: colors.surface,
     borderTopColor: colors.border,
   };

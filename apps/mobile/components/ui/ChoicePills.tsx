@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
   row: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: layout.pageMargin },
   target: { flexGrow: 1, justifyContent: "center" },
   pill: {
-    paddingHorizontal: spacing.sm + 2,
+    paddingHorizontal: spacing.md / 2,
     paddingVertical: spacing.sm,
     borderRadius: radius.round,
     borderWidth: 1,

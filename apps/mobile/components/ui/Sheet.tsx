@@ -1,10 +1,11 @@
 import { type ReactNode, useEffect } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/theme/AppThemeProvider";
 import { layout, motion, radius, spacing } from "@/theme/tokens";
+import { HintedScrollView } from "./HintedScrollView";
 
 interface SheetProps {
   /** Stays in view, and drags the sheet. */
@@ -60,15 +61,7 @@ export function Sheet({ header, children, footer, onSwipeDown, onSwipeUp }: Shee
           {header}
         </View>
       </GestureDetector>
-      {children && (
-        <ScrollView
-          persistentScrollbar
-          style={styles.scroll}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-      )}
+      {children && <HintedScrollView contentStyle={styles.content}>{children}</HintedScrollView>}
       <View style={styles.footer}>{footer}</View>
     </Animated.View>
   );
@@ -82,9 +75,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderBottomWidth: 0,
   },
-  header: { paddingHorizontal: layout.pageMargin, paddingVertical: spacing.sm },
+  header: { gap: spacing.xs, paddingHorizontal: layout.pageMargin, paddingVertical: spacing.sm },
   handle: { alignSelf: "center", width: 36, height: 4, borderRadius: radius.round },
-  scroll: { flexGrow: 0 },
+
   content: { gap: spacing.md, paddingHorizontal: layout.pageMargin, paddingBottom: spacing.xs },
   footer: { paddingHorizontal: layout.pageMargin, paddingTop: spacing.sm },
 });

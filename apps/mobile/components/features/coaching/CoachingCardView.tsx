@@ -1,8 +1,9 @@
 import type { CoachingCard } from "@tenace/content";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { Glow } from "@/components/ui/Glow";
+import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { Panel } from "@/components/ui/Panel";
 import { useColors } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
@@ -19,11 +20,7 @@ export function CoachingCardView({ card }: { card: CoachingCard }): ReactNode {
   const { felt } = useColors();
   return (
     <Panel style={styles.card}>
-      <ScrollView
-        persistentScrollbar
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
+      <HintedScrollView style={styles.content} contentStyle={styles.content}>
         <View style={styles.picture}>
           <Glow center={felt.highlight} edge={felt.shade} originX="60%" />
           <TableInsetContext value={TABLE_INSET}>
@@ -46,7 +43,7 @@ export function CoachingCardView({ card }: { card: CoachingCard }): ReactNode {
         <View style={styles.text}>
           <LessonText markdown={card.markdown} />
         </View>
-      </ScrollView>
+      </HintedScrollView>
     </Panel>
   );
 }

@@ -35,7 +35,7 @@ export function BidQuestion({ item }: { item: BidItem }): ReactNode {
     <View style={styles.area}>
       <View style={styles.table}>
         <Felt />
-        <Compass renderSeat={renderSeat}>
+        <Compass isSpacious renderSeat={renderSeat}>
           <View style={[styles.center, !isShort && styles.tallCenter]}>
             <AppText variant="label" isSecondary isCentered>
               {`${auction.dealer === "S" ? "You" : SEAT_NAMES[auction.dealer]} dealt`}
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
   area: { flexGrow: 1, justifyContent: "center" },
   table: { gap: spacing.lg, paddingBottom: spacing.sm },
   center: { width: "64%", gap: spacing.xs },
-  tallCenter: { paddingVertical: spacing.xl },
+  tallCenter: { paddingVertical: spacing.lg },
 });

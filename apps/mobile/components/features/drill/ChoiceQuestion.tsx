@@ -25,7 +25,9 @@ export function ChoiceQuestion({ item }: { item: ChoiceItem }): ReactNode {
   }
   return (
     <View style={styles.area}>
-      <Prompt text={item.prompt} isLarge={item.prompt.length <= MAX_LARGE_PROMPT_LENGTH} />
+      <View style={styles.promptArea}>
+        <Prompt text={item.prompt} isLarge={item.prompt.length <= MAX_LARGE_PROMPT_LENGTH} />
+      </View>
       <View style={[tableStyle, item.trick && styles.seatedTable]}>
         <Felt />
         <IllustrationView illustration={item} />
@@ -36,10 +38,12 @@ export function ChoiceQuestion({ item }: { item: ChoiceItem }): ReactNode {
 
 const styles = StyleSheet.create({
   area: { flexGrow: 1, justifyContent: "space-evenly", gap: spacing.sm },
-  table: { justifyContent: "center" },
+  promptArea: { flexGrow: 1, justifyContent: "center" },
+  table: { flexGrow: 1, justifyContent: "center", paddingTop: spacing.xxl },
   // North's marker sits on the rim.
-  seatedTable: { justifyContent: "flex-start" },
+  seatedTable: { justifyContent: "flex-start", paddingTop: 0 },
   promptTable: {
+    flexGrow: 0,
     paddingHorizontal: spacing.lg,
     paddingTop: 2 * spacing.xxl,
     paddingBottom: spacing.lg,

@@ -1,10 +1,11 @@
 import type { Item } from "@tenace/content";
 import { type DrillAnswer, findCoachingLesson, formatAnswer } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { ActionButtonProps } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { ButtonPair } from "@/components/ui/ButtonPair";
+import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextButton } from "@/components/ui/TextButton";
@@ -29,8 +30,8 @@ interface FeedbackLayoutProps extends FeedbackProps {
   readonly table: ReactNode;
   /** Stays between the table and the sheet. */
   readonly tableControls?: ReactNode;
-  /** Replaces the "View table" button. */
-  readonly secondaryAction?: ActionButtonProps;
+  /** Replaces the "View table" button. Where space is short, it also collapses the sheet. */
+  readonly tableAction?: ActionButtonProps;
   /** Shown after the explanation. */
   readonly children?: ReactNode;
 }
@@ -40,6 +41,11 @@ const KEY_LABELS: Record<Item["kind"], string> = {
   bid: "Correct bid",
   play: "Correct card",
 };
+
+/** What stays in view when the table does not fit: the trick in the middle, or the hand below. */
+function getTableAnchor(item: Item): number {
+  return item.kind === "play" || (item.kind === "mc" && item.trick) ? 0.65 : 1;
+}
 
 function AnswerKey({ item }: { item: Item }): ReactNode {
   const colors = useColors();
@@ -64,7 +70,7 @@ export function FeedbackLayout({
   onOpenLesson,
   table,
   tableControls,
-  secondaryAction,
+  tableAction,
   children,
 }: FeedbackLayoutProps): ReactNode {
   const { item, grade, reviewChange } = answer;
@@ -73,7 +79,13 @@ export function FeedbackLayout({
   const toggleSheet = (): void => setIsExpanded(!isExpanded);
   useAndroidBack(isExpanded, toggleSheet);
   const lesson = findCoachingLesson(item);
-  const maxTableHeight = isShort || hasLargeText ? "38%" : "50%";
+  const isCramped = isShort || hasLargeText;
+  const toggleLabel = isExpanded ? "View table" : "Explanation";
+
+  function runTableAction(): void {
+    if (isCramped) setIsExpanded(false);
+    tableAction?.onPress();
+  }
 
   const header = (
     <View style={styles.header}>
@@ -81,10 +93,10 @@ export function FeedbackLayout({
       {lesson && onOpenLesson && (
         <TextButton icon="book-outline" label="Lesson" onPress={() => onOpenLesson(lesson.id)} />
       )}
-      {secondaryAction && (
+      {tableAction && (
         <IconButton
           icon={isExpanded ? "chevron-down" : "chevron-up"}
-          label={isExpanded ? "View table" : "Explanation"}
+          label={toggleLabel}
           onPress={toggleSheet}
         />
       )}
@@ -93,10 +105,9 @@ export function FeedbackLayout({
   const footer = (
     <ButtonPair
       secondary={
-        secondaryAction ?? {
-          label: isExpanded ? "View table" : "Explanation",
-          onPress: toggleSheet,
-        }
+        tableAction
+          ? { ...tableAction, onPress: runTableAction }
+          : { label: toggleLabel, onPress: toggleSheet }
       }
       primary={{ label: nextLabel, onPress: onNext }}
     />
@@ -105,11 +116,10 @@ export function FeedbackLayout({
   return (
     <View style={styles.layout}>
       <View style={styles.spacer} />
-      <ScrollView
-        persistentScrollbar
-        alwaysBounceVertical={false}
-        style={[styles.table, isExpanded && { flexShrink: 0, maxHeight: maxTableHeight }]}
-        contentContainerStyle={styles.tableContent}
+      <HintedScrollView
+        style={isExpanded && { flexShrink: 0, maxHeight: isCramped ? "34%" : "50%" }}
+        contentStyle={styles.tableContent}
+        anchorFraction={getTableAnchor(item)}
       >
         {(item.kind === "mc" || !isExpanded) && (
           <AppText variant="rowTitle" isCentered style={styles.prompt}>
@@ -117,7 +127,7 @@ export function FeedbackLayout({
           </AppText>
         )}
         {table}
-      </ScrollView>
+      </HintedScrollView>
       <View style={styles.spacer} />
       {tableControls}
       <View style={isExpanded && styles.shrinkable}>
@@ -145,7 +155,7 @@ const styles = StyleSheet.create({
   layout: { flex: 1 },
   spacer: { flexGrow: 1 },
   shrinkable: { flexShrink: 1 },
-  table: { flexGrow: 0 },
+
   tableContent: { gap: spacing.md, paddingVertical: spacing.sm },
   prompt: { paddingHorizontal: layout.pageMargin },
   header: { flexDirection: "row", alignItems: "center" },

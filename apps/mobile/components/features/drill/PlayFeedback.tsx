@@ -89,7 +89,7 @@ export function PlayFeedback({
       {...feedbackProps}
       table={table}
       tableControls={timeline}
-      secondaryAction={{ ...PLAYBACK_BUTTONS[replay.status], onPress: replay.togglePlayback }}
+      tableAction={{ ...PLAYBACK_BUTTONS[replay.status], onPress: replay.togglePlayback }}
     >
       {describeCardOutcome(item, rightCard) !== undefined && (
         <Section title="With best play">

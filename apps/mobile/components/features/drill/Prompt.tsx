@@ -5,6 +5,9 @@ import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { layout } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 
+/** A closing question that fits on a line of its own. */
+const SHORT_FINAL_SENTENCE_PATTERN = /\. ([^.]{1,28})$/;
+
 /** The question, which screen readers announce. It is large where the screen has room. */
 export function Prompt({ text, isLarge }: { text: string; isLarge: boolean }): ReactNode {
   const { isShort } = useViewport();
@@ -18,7 +21,7 @@ export function Prompt({ text, isLarge }: { text: string; isLarge: boolean }): R
       isCentered
       style={styles.prompt}
     >
-      {text}
+      {isLarge ? text.replace(SHORT_FINAL_SENTENCE_PATTERN, ".\n$1") : text}
     </AppText>
   );
 }

@@ -1,7 +1,8 @@
 import type { Item } from "@tenace/content";
 import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { spacing } from "@/theme/tokens";
 import { AnswerButtons } from "./AnswerButtons";
 import { BidQuestion } from "./BidQuestion";
@@ -34,19 +35,20 @@ function QuestionTable({ item, onAnswer }: QuestionViewProps): ReactNode {
 
 /** An unanswered item: the table above, the answers below. */
 export function QuestionView({ item, onAnswer }: QuestionViewProps): ReactNode {
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  const bottomInset = useSafeAreaInsets().bottom;
   return (
-    <ScrollView
-      persistentScrollbar
-      alwaysBounceVertical={false}
-      contentContainerStyle={[styles.content, { paddingBottom }]}
+    <HintedScrollView
+      style={[styles.frame, { marginBottom: bottomInset }]}
+      contentStyle={[styles.content, bottomInset === 0 && styles.padded]}
     >
       <QuestionTable item={item} onAnswer={onAnswer} />
       {item.kind !== "play" && <AnswerButtons item={item} onAnswer={onAnswer} />}
-    </ScrollView>
+    </HintedScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  padded: { paddingBottom: spacing.md },
   content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -13,13 +13,16 @@ import { CardFan } from "../table/CardFan";
 
 const ITEMS_PER_MINUTE = 2;
 
-function describeSession({ itemKeys, dueCount, unseenCount }: DailySession): string {
+function describeSession(
+  { itemKeys, dueCount, unseenCount }: DailySession,
+  includesDuration: boolean,
+): string {
   const refresherCount = itemKeys.length - dueCount - unseenCount;
   const parts = [
     `${dueCount} due`,
     unseenCount > 0 && `${unseenCount} new`,
     refresherCount > 0 && `${refresherCount} to refresh`,
-    formatCount(Math.ceil(itemKeys.length / ITEMS_PER_MINUTE), "minute"),
+    includesDuration && formatCount(Math.ceil(itemKeys.length / ITEMS_PER_MINUTE), "minute"),
   ];
   return parts.filter(Boolean).join(" · ");
 }
@@ -28,7 +31,7 @@ export function DailyCard({ session }: { session: DailySession }): ReactNode {
   const { hero, cardFace, cardInk } = useColors();
   const { openPath } = useAppNavigation();
   const { isNarrow, hasLargeText } = useViewport();
-  const description = describeSession(session);
+  const description = describeSession(session, !isNarrow);
   return (
     <TouchablePanel
       label={`Start the Daily session, ${description}`}

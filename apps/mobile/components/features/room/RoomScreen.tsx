@@ -2,8 +2,9 @@ import { type Lesson, listRoomLessons, type Room } from "@tenace/content";
 import { findLessonProgress, getRoomProgress } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { useHasPlus } from "@/billing/useEntitlement";
-import { Screen, ScreenBody } from "@/components/layout/Screen";
+import { Screen, ScreenBody, ScreenFooter } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { ActionButton } from "@/components/ui/ActionButton";
 import { Meter } from "@/components/ui/Meter";
 import { Row } from "@/components/ui/Row";
 import { RowSection } from "@/components/ui/Section";
@@ -55,6 +56,14 @@ export function RoomScreen({ room }: { room: Room }): ReactNode {
           <RowSection title="Extra sets">{extraSets.map(renderLesson)}</RowSection>
         )}
       </ScreenBody>
+      {nextLesson && (
+        <ScreenFooter>
+          <ActionButton
+            label={completedCount === 0 ? "Start the first lesson" : "Continue"}
+            onPress={() => openPath(getLessonPath(nextLesson.id))}
+          />
+        </ScreenFooter>
+      )}
     </Screen>
   );
 }

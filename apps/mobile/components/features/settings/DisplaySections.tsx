@@ -24,11 +24,12 @@ function SwitchRow({ name, title, detail }: SwitchRowProps): ReactNode {
   const colors = useColors();
   const settingsStore = useSettingsStore();
   const isOn = useSetting(name);
+  const thumbColors = { thumbColor: colors.onActive, activeThumbColor: colors.onActive };
   const indicator = (
     <View aria-hidden style={styles.indicator}>
       <Switch
         value={isOn}
-        thumbColor={colors.onActive}
+        {...thumbColors}
         trackColor={{ false: colors.strongBorder, true: colors.active }}
         ios_backgroundColor={colors.strongBorder}
       />

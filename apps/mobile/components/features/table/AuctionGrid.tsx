@@ -58,7 +58,7 @@ export function AuctionGrid({
       accessible
       role="img"
       aria-label={describeAuction(auction, learnerSeat)}
-      style={[styles.grid, { backgroundColor: colors.inset, borderColor: colors.border }]}
+      style={[styles.grid, { backgroundColor: colors.tablePanel, borderColor: colors.border }]}
     >
       <View style={styles.cells}>
         {COLUMN_SEATS.map((seat) => (

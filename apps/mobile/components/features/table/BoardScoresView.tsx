@@ -19,7 +19,7 @@ export function BoardScoresView({ boardScores }: { boardScores: BoardScores }): 
     })),
   ];
   return (
-    <Panel style={[styles.panel, { backgroundColor: colors.inset }]}>
+    <Panel style={[styles.panel, { backgroundColor: colors.tablePanel }]}>
       <AppText variant="label" isSecondary>
         Scores on this board
       </AppText>

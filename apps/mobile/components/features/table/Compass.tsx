@@ -2,6 +2,7 @@ import { rotateSeat, type Seat } from "@tenace/bridge-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 
 /** Clockwise from the learner. */
 export const TABLE_EDGES = ["bottom", "left", "top", "right"] as const;
@@ -13,17 +14,25 @@ export function getEdgeSeat(bottomSeat: Seat, edge: TableEdge): Seat {
 
 interface CompassProps {
   readonly bottomSeat?: Seat;
+  /** Spreads the seats, unless the screen is short. */
+  readonly isSpacious?: boolean;
   readonly renderSeat: (seat: Seat, edge: TableEdge) => ReactNode;
   /** The center of the table. */
   readonly children?: ReactNode;
 }
 
 /** Arranges four seats around a center. */
-export function Compass({ bottomSeat = "S", renderSeat, children }: CompassProps): ReactNode {
+export function Compass({
+  bottomSeat = "S",
+  isSpacious = false,
+  renderSeat,
+  children,
+}: CompassProps): ReactNode {
+  const gap = !useViewport().isShort && isSpacious ? spacing.xl : spacing.sm;
   const renderEdge = (edge: TableEdge): ReactNode =>
     renderSeat(getEdgeSeat(bottomSeat, edge), edge);
   return (
-    <View style={styles.compass}>
+    <View style={[styles.compass, { gap }]}>
       {renderEdge("top")}
       <View style={styles.middle}>
         <View style={styles.side}>{renderEdge("left")}</View>
@@ -36,7 +45,7 @@ export function Compass({ bottomSeat = "S", renderSeat, children }: CompassProps
 }
 
 const styles = StyleSheet.create({
-  compass: { alignSelf: "stretch", alignItems: "center", gap: spacing.sm },
+  compass: { alignSelf: "stretch", alignItems: "center" },
   middle: {
     alignSelf: "stretch",
     flexDirection: "row",

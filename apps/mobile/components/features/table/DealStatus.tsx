@@ -8,9 +8,12 @@ import {
 import { type Diagram, getLearnerSeat, type TrickTally } from "@tenace/content";
 import type { ReactNode } from "react";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
+import { layout } from "@/theme/tokens";
+import { useTableMetrics } from "./tableMetrics";
 
 /** The contract, the trump suit and the tricks won, from the learner's side. */
 export function DealStatus({ diagram, tally }: { diagram: Diagram; tally: TrickTally }): ReactNode {
+  const isNarrow = useTableMetrics().tableWidth < layout.narrowWidth;
   const trump = getTrumpSuit(diagram.contract);
   const { declarerTrickCount, defenderTrickCount } = tally;
   const [ownCount, opposingCount] = isSameSide(getLearnerSeat(diagram), diagram.declarer)
@@ -23,7 +26,14 @@ export function DealStatus({ diagram, tally }: { diagram: Diagram; tally: TrickT
         label={`${formatContract(diagram.contract)} by ${SEAT_NAMES[diagram.declarer]}`}
       />
       <Chip tint="gold" label={trump ? `Trump ${SUIT_SYMBOLS[trump]}` : "No trump"} />
-      <Chip tint="green" label={`Tricks: you ${ownCount}, them ${opposingCount}`} />
+      <Chip
+        tint="green"
+        label={
+          isNarrow
+            ? `Won ${ownCount}, lost ${opposingCount}`
+            : `Tricks: you ${ownCount}, them ${opposingCount}`
+        }
+      />
     </ChipGroup>
   );
 }

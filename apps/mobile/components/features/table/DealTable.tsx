@@ -56,13 +56,24 @@ export function DealTable({
     const hand = frame.hands[seat];
     const label = role ? `${SEAT_NAMES[seat]} · ${role}` : SEAT_NAMES[seat];
     const isSide = edge === "left" || edge === "right";
-    if (isSide || isCompact) return <HandPanel label={label} hand={hand} isHorizontal={!isSide} />;
+    if (isSide)
+      return (
+        <HandPanel
+          label={role === "Dummy" ? `Dummy (${seat})` : SEAT_NAMES[seat]}
+          spokenLabel={label}
+          hand={hand}
+        />
+      );
+    if (isCompact) return <HandPanel label={label} spokenLabel={label} hand={hand} isHorizontal />;
 
     const isToPlay = choice !== undefined && seat === frame.seatToPlay;
     return (
       <View style={styles.seat}>
         <View
-          style={[styles.nameplate, { backgroundColor: isToPlay ? colors.active : colors.inset }]}
+          style={[
+            styles.nameplate,
+            { backgroundColor: isToPlay ? colors.active : colors.tablePanel },
+          ]}
         >
           <AppText
             variant="detailBold"

@@ -37,7 +37,7 @@ export const Felt = memo(function Felt(): ReactNode {
             <Stop offset={1} stopColor={felt.edge} />
           </RadialGradient>
           <LinearGradient id={fadeId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0.5} stopColor={page} stopOpacity={0} />
+            <Stop offset={0.65} stopColor={page} stopOpacity={0} />
             <Stop offset={0.98} stopColor={page} stopOpacity={1} />
           </LinearGradient>
         </Defs>

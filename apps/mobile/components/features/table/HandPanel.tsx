@@ -17,6 +17,7 @@ import { describeHand } from "./spokenHand";
 
 interface HandPanelProps {
   readonly label: string;
+  readonly spokenLabel: string;
   readonly hand: Hand;
   /** Runs the suits across instead of down, to save height. */
   readonly isHorizontal?: boolean;
@@ -29,15 +30,20 @@ export function formatHolding(hand: Hand, suit: Suit): string {
 }
 
 /** A compact face-up hand, one suit a line. */
-export function HandPanel({ label, hand, isHorizontal = false }: HandPanelProps): ReactNode {
+export function HandPanel({
+  label,
+  spokenLabel,
+  hand,
+  isHorizontal = false,
+}: HandPanelProps): ReactNode {
   const colors = useColors();
   const variant = useViewport().isNarrow ? "detailBold" : "rowTitle";
   return (
     <View
       accessible
       role="img"
-      aria-label={describeHand(label, hand)}
-      style={[styles.panel, { backgroundColor: colors.inset, borderColor: colors.border }]}
+      aria-label={describeHand(spokenLabel, hand)}
+      style={[styles.panel, { backgroundColor: colors.tablePanel, borderColor: colors.border }]}
     >
       <AppText
         variant="label"

@@ -1,8 +1,9 @@
-import { describeCard, parseHand } from "@tenace/bridge-engine";
+import { describeCard, getWinningCard, parseHand } from "@tenace/bridge-engine";
 import { type Diagram, getLearnerSeat, type Illustration } from "@tenace/content";
 import { getQuestionFrame } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useColors } from "@/theme/AppThemeProvider";
 import { spacing } from "@/theme/tokens";
 import { AuctionGrid } from "./AuctionGrid";
 import { BoardScoresView } from "./BoardScoresView";
@@ -20,6 +21,7 @@ interface IllustrationViewProps {
   /** Uses less height, for a table that shares the screen with a long text. */
   readonly isCompact?: boolean;
   readonly showsPoints?: boolean;
+  readonly showsWinningCard?: boolean;
 }
 
 export function hasIllustration({
@@ -49,8 +51,10 @@ export function IllustrationView({
   illustration,
   isCompact = false,
   showsPoints,
+  showsWinningCard,
 }: IllustrationViewProps): ReactNode {
   const { hand: handText, cards, trick, auction, diagram, suitLayout, boardScores } = illustration;
+  const { cardOutline } = useColors();
   const scale = isCompact ? "medium" : "large";
   const hand = handText === undefined ? undefined : parseHand(handText);
   const learnerSeat = diagram ? getLearnerSeat(diagram) : hand && "S";
@@ -62,11 +66,20 @@ export function IllustrationView({
       {boardScores && <BoardScoresView boardScores={boardScores} />}
       {trick && (
         <Compass
+          isSpacious={!isCompact && !hand}
           renderSeat={(seat) => (
             <SeatMarker seat={seat} caption={seat === trick.leader ? "Led" : undefined} />
           )}
         >
-          <TrickView trick={trick} scale={hand ? "small" : scale} />
+          <TrickView
+            trick={trick}
+            scale={hand ? "small" : scale}
+            cardOutlines={
+              showsWinningCard
+                ? { [getWinningCard(trick, trick.trump)]: cardOutline.correct }
+                : undefined
+            }
+          />
         </Compass>
       )}
       {cards && (

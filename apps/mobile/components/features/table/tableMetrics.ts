@@ -21,7 +21,7 @@ const SHORT_CARD_SIZES = {
 const REGULAR_CARD_SIZES = {
   small: { width: 36, height: 52 },
   medium: { width: 46, height: 58 },
-  large: { width: 56, height: 72 },
+  large: { width: 56, height: 74 },
 };
 const WIDE_CARD_SIZES = {
   small: { width: 50, height: 70 },
