@@ -1,70 +1,56 @@
 import type { Progress } from "./progress";
-
-/**
- * Records and lists are immutable, so their JSON is cached by identity. An answer then costs the
- * serialization of the few records that it changed, not of years of history.
- */
-const jsonCache = new WeakMap<object, string>();
-
-function cacheJson(value: object, json: string): string {
-  jsonCache.set(value, json);
-  return json;
-}
-
-function serializeRecords<Value extends object>(
-  records: readonly Value[],
-  fields: readonly (keyof Value)[],
-): string {
-  const serializeRecord = (record: Value): string =>
-    jsonCache.get(record) ??
-    cacheJson(record, JSON.stringify(fields.map((field) => record[field])));
-  return (
-    jsonCache.get(records) ?? cacheJson(records, `[${records.map(serializeRecord).join(",")}]`)
-  );
-}
+import { serializeRecords } from "./serializeRecords";
 
 /** Returns the JSON text that `progressSchema` reads. */
 export function serializeProgress(progress: Progress): string {
   const sections: Record<keyof Progress, string> = {
-    attempts: serializeRecords(progress.attempts, [
-      "id",
-      "itemId",
-      "generatedHand",
-      "chosen",
-      "correct",
-      "at",
-      "mode",
+    attempts: serializeRecords(progress.attempts, (attempt) => [
+      attempt.id,
+      attempt.itemId,
+      attempt.generatedHand,
+      attempt.chosen,
+      attempt.correct,
+      attempt.at,
+      attempt.mode,
     ]),
-    reviewEntries: serializeRecords(progress.reviewEntries, [
-      "itemKey",
-      "stage",
-      "dueAt",
-      "lastResult",
-      "createdAt",
-      "lastMissedAt",
+    reviewEntries: serializeRecords(progress.reviewEntries, (entry) => [
+      entry.itemKey,
+      entry.stage,
+      entry.dueAt,
+      entry.lastResult,
+      entry.createdAt,
+      entry.lastMissedAt,
     ]),
-    lessons: serializeRecords(progress.lessons, [
-      "lessonId",
-      "bestScore",
-      "completed",
-      "updatedAt",
+    lessons: serializeRecords(progress.lessons, (lesson) => [
+      lesson.lessonId,
+      lesson.bestScore,
+      lesson.completed,
+      lesson.updatedAt,
     ]),
-    itemTotals: serializeRecords(progress.itemTotals, [
-      "itemId",
-      "answerCount",
-      "correctCount",
-      "lastAnsweredAt",
+    itemTotals: serializeRecords(progress.itemTotals, (total) => [
+      total.itemId,
+      total.answerCount,
+      total.correctCount,
+      total.lastAnsweredAt,
     ]),
-    ruleTotals: serializeRecords(progress.ruleTotals, ["ruleId", "answerCount", "correctCount"]),
-    dayTotals: serializeRecords(progress.dayTotals, [
-      "day",
-      "answerCount",
-      "correctCount",
-      "isMarked",
+    ruleTotals: serializeRecords(progress.ruleTotals, (total) => [
+      total.ruleId,
+      total.answerCount,
+      total.correctCount,
+    ]),
+    dayTotals: serializeRecords(progress.dayTotals, (total) => [
+      total.day,
+      total.answerCount,
+      total.correctCount,
+      total.isMarked,
     ]),
     streak: JSON.stringify(progress.streak),
     timedBest: JSON.stringify(progress.timedBest),
   };
-  const members = Object.entries(sections).map(([name, json]) => `"${name}":${json}`);
-  return `{${members.join(",")}}`;
+  // `join` would copy the whole document once more than concatenation does.
+  let members = "";
+  for (const [name, json] of Object.entries(sections)) {
+    members += `${members === "" ? "" : ","}"${name}":${json}`;
+  }
+  return `{${members}}`;
 }
