@@ -15,8 +15,16 @@ export const DECK: readonly Card[] = SUITS.flatMap((suit) =>
 
 const HONOR_POINTS: Partial<Record<Rank, number>> = { A: 4, K: 3, Q: 2, J: 1 };
 
+// Dealing and parsing look up thousands of cards for one tap.
+const DECK_INDEXES = new Map<string, number>(DECK.map((card, index) => [card, index]));
+const CARD_POINTS = new Map(DECK.map((card) => [card, HONOR_POINTS[getRank(card)]]));
+
+function getDeckIndex(card: Card): number {
+  return DECK_INDEXES.get(card) as number;
+}
+
 export function isCard(text: string): text is Card {
-  return DECK.includes(text as Card);
+  return DECK_INDEXES.has(text);
 }
 
 export function parseCard(text: string): Card {
@@ -40,7 +48,7 @@ export function getRankValue(card: Card): number {
 }
 
 export function getCardPoints(card: Card): number {
-  return HONOR_POINTS[getRank(card)] ?? 0;
+  return CARD_POINTS.get(card) ?? 0;
 }
 
 /** The honors are the ace, king, queen, jack and ten. */
@@ -53,7 +61,7 @@ export function isMajor(suit: Suit): boolean {
 }
 
 export function sortCards(cards: readonly Card[]): Card[] {
-  return [...cards].sort((first, second) => DECK.indexOf(first) - DECK.indexOf(second));
+  return [...cards].sort((first, second) => getDeckIndex(first) - getDeckIndex(second));
 }
 
 export function getSuitCards(cards: readonly Card[], suit: Suit): Card[] {

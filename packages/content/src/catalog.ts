@@ -36,6 +36,7 @@ export const LESSONS: readonly Lesson[] = ROOMS.flatMap(createRoomLessons);
 export const QUIZZES: readonly Lesson[] = LESSONS.filter((lesson) => lesson.kind === "quiz");
 
 const LESSONS_BY_ID = new Map(LESSONS.map((lesson) => [lesson.id, lesson]));
+const QUIZZES_BY_PACK_ID = new Map(QUIZZES.map((quiz) => [quiz.packId, quiz]));
 
 export function findLesson(lessonId: string): Lesson | undefined {
   return LESSONS_BY_ID.get(lessonId);
@@ -51,7 +52,7 @@ export function listRoomLessons(roomId: RoomId): Lesson[] {
 
 /** An item id is its pack id and a number, so this lookup loads no pack. */
 export function findItemQuiz(itemId: string): Lesson | undefined {
-  return findPackLesson(itemId.slice(0, itemId.lastIndexOf("-")), "quiz");
+  return QUIZZES_BY_PACK_ID.get(itemId.slice(0, itemId.lastIndexOf("-")));
 }
 
 export function findItem(itemId: string): Item | undefined {

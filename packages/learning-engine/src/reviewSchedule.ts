@@ -59,12 +59,15 @@ function findEvictedEntry(
   entries: readonly ReviewEntry[],
   itemKey: string,
 ): ReviewEntry | undefined {
-  if (!isGeneratedHandKey(itemKey)) return undefined;
-  const generatedEntries = entries.filter((entry) => isGeneratedHandKey(entry.itemKey));
-  if (generatedEntries.length < MAX_GENERATED_REVIEW_COUNT) return undefined;
-  return generatedEntries.reduce((oldest, entry) =>
-    entry.createdAt < oldest.createdAt ? entry : oldest,
-  );
+  if (entries.length < MAX_GENERATED_REVIEW_COUNT || !isGeneratedHandKey(itemKey)) return undefined;
+  let generatedCount = 0;
+  let oldestEntry: ReviewEntry | undefined;
+  for (const entry of entries) {
+    if (!isGeneratedHandKey(entry.itemKey)) continue;
+    generatedCount += 1;
+    if (!oldestEntry || entry.createdAt < oldestEntry.createdAt) oldestEntry = entry;
+  }
+  return generatedCount < MAX_GENERATED_REVIEW_COUNT ? undefined : oldestEntry;
 }
 
 export function applyReviewChange(
