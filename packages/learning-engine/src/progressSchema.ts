@@ -1,8 +1,17 @@
 // Reads format version 1 of stored progress. Records are stored as arrays without field names,
 // which halves the document. serializeProgress.ts writes the fields in the same order.
-import { OPENING_RULE_IDS } from "@tenace/bridge-engine";
+import {
+  getCardPoints,
+  HAND_SIZE,
+  MAX_OPENING_POINTS,
+  OPENING_RULE_IDS,
+  RANKS,
+  SUITS,
+} from "@tenace/bridge-engine";
 import { z } from "zod";
-import { DRILL_MODES, type Progress } from "./progress";
+import { isGeneratedHandKey } from "./items";
+import { DRILL_MODES, type Progress, type ReviewEntry } from "./progress";
+import { compareTimestamps } from "./records";
 import { REVIEW_INTERVAL_DAYS } from "./reviewSchedule";
 
 const text = z.string();
@@ -27,6 +36,41 @@ const storedProgressSchema = z.object({
     .nullable(),
 });
 
+/** Matches a void, or distinct ranks in the order that `formatHand` writes. */
+const HOLDING_PATTERN = `(?:-|(?=\\w)${RANKS.join("?")}?)`;
+const HAND_PATTERN = new RegExp(`^${SUITS.map((suit) => `${suit}:${HOLDING_PATTERN}`).join(" ")}$`);
+const POINTS_BY_RANK: Partial<Record<string, number>> = Object.fromEntries(
+  RANKS.map((rank) => [rank, getCardPoints(`S${rank}`)]),
+);
+
+/** Checks the text directly, because `parseHand` is too slow for 5,000 entries at launch. */
+function isGradableHand(hand: string): boolean {
+  let cardCount = 0;
+  let points = 0;
+  for (let index = 0; index < hand.length; index += 1) {
+    const rankPoints = POINTS_BY_RANK[hand.charAt(index)];
+    if (rankPoints === undefined) continue;
+    cardCount += 1;
+    points += rankPoints;
+  }
+  return cardCount === HAND_SIZE && points <= MAX_OPENING_POINTS && HAND_PATTERN.test(hand);
+}
+
+/**
+ * Orders `entries` by `dueAt`, and drops repeated keys and ungradable hands. Rejecting the document
+ * instead would cost the learner all progress for one entry.
+ */
+function normalizeReviewEntries(entries: ReviewEntry[]): ReviewEntry[] {
+  const seenItemKeys = new Set<string>();
+  return entries
+    .sort((first, second) => compareTimestamps(first.dueAt, second.dueAt))
+    .filter(({ itemKey }) => {
+      if (seenItemKeys.has(itemKey)) return false;
+      seenItemKeys.add(itemKey);
+      return !isGeneratedHandKey(itemKey) || isGradableHand(itemKey);
+    });
+}
+
 export const progressSchema: z.ZodType<Progress> = storedProgressSchema.transform((stored) => ({
   ...stored,
   attempts: stored.attempts.map(([id, itemId, generatedHand, chosen, correct, at, mode]) => ({
@@ -38,15 +82,15 @@ export const progressSchema: z.ZodType<Progress> = storedProgressSchema.transfor
     at,
     mode,
   })),
-  reviewEntries: stored.reviewEntries.map(
-    ([itemKey, stage, dueAt, lastResult, createdAt, lastMissedAt]) => ({
+  reviewEntries: normalizeReviewEntries(
+    stored.reviewEntries.map(([itemKey, stage, dueAt, lastResult, createdAt, lastMissedAt]) => ({
       itemKey,
       stage,
       dueAt,
       lastResult,
       createdAt,
       lastMissedAt,
-    }),
+    })),
   ),
   lessons: stored.lessons.map(([lessonId, bestScore, completed, updatedAt]) => ({
     lessonId,
