@@ -1,0 +1,32 @@
+import { setImmediate } from "node:timers/promises";
+import { ENTITLEMENT_FORMAT } from "@/billing/entitlementFormat";
+import { PROGRESS_FORMAT } from "@/progress/progressFormat";
+import { SETTINGS_FORMAT } from "@/settings/settingsFormat";
+import { createPersistedStore } from "@/storage/persistedStore";
+
+export type AppStores = Awaited<ReturnType<typeof launchStores>>;
+
+/** Resolves once every storage call that can settle has settled. */
+export function flushStorageCalls(): Promise<void> {
+  return setImmediate();
+}
+
+/** Creates and loads the three stores, as a launch does. Does not wait for a read that hangs. */
+export async function launchStores() {
+  const stores = {
+    progress: createPersistedStore(PROGRESS_FORMAT),
+    entitlement: createPersistedStore(ENTITLEMENT_FORMAT),
+    settings: createPersistedStore(SETTINGS_FORMAT),
+  };
+  for (const store of Object.values(stores)) void store.load();
+  await flushStorageCalls();
+  return stores;
+}
+
+export function getStates({ progress, entitlement, settings }: AppStores) {
+  return {
+    progress: progress.state.getState(),
+    entitlement: entitlement.state.getState(),
+    settings: settings.state.getState(),
+  };
+}
