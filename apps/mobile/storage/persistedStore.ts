@@ -9,7 +9,7 @@ import {
 } from "./storedDocument";
 import { createWriteQueue } from "./writeQueue";
 
-export type LoadFailure = "readFailed" | UnreadableDocumentError["reason"];
+export type LoadFailure = "readFailed" | "archiveFailed" | UnreadableDocumentError["reason"];
 
 export interface StorageStatus {
   readonly loadState: "loading" | "ready" | LoadFailure;
@@ -73,15 +73,15 @@ export function createPersistedStore<State extends object>(
 
   async function archiveDocument(now: Date): Promise<void> {
     const { loadState } = status.getState();
-    if (loadState !== "damaged" && loadState !== "newerFormat") return;
+    if (!["damaged", "newerFormat", "archiveFailed"].includes(loadState)) return;
     status.setState({ loadState: "loading" });
     try {
       const text = await AsyncStorage.getItem(key);
-      await AsyncStorage.setItem(`${key}.backup.${now.toISOString()}`, text ?? "");
+      if (text !== null) await AsyncStorage.setItem(`${key}.backup.${now.toISOString()}`, text);
       await AsyncStorage.removeItem(key);
       await load();
     } catch {
-      status.setState({ loadState: "readFailed" });
+      status.setState({ loadState: "archiveFailed" });
     }
   }
 

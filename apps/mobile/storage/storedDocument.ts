@@ -20,7 +20,8 @@ export class UnreadableDocumentError extends Error {
   }
 }
 
-const envelopeSchema = z.object({ version: z.int().min(1), state: z.unknown() });
+/** A newer format is recognized by `version` alone. */
+const envelopeSchema = z.object({ version: z.int().min(1), state: z.unknown().optional() });
 
 export function serializeDocument<State>(format: DocumentFormat<State>, state: State): string {
   return `{"version":${format.version},"state":${format.serializeState(state)}}`;

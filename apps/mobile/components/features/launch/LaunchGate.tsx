@@ -1,6 +1,7 @@
 import { hideAsync } from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import { subscribeToAppState } from "@/services/appState";
 import { useColors } from "@/theme/AppThemeProvider";
 import { useAppFonts } from "@/theme/useAppFonts";
 import { SaveFailureBanner } from "./SaveFailureBanner";
@@ -23,6 +24,12 @@ export function LaunchGate({
 
   useEffect(() => {
     for (const { store } of stores) void store.load();
+  }, [stores]);
+  useEffect(() => {
+    // The retry timer does not run in the background, where the system may terminate the app.
+    return subscribeToAppState("background", () => {
+      for (const { store } of stores) void store.retryWrite();
+    });
   }, [stores]);
   useEffect(() => {
     if (isSettled) void hideAsync();

@@ -21,6 +21,11 @@ function describeFailure(failure: LoadFailure, name: string): { title: string; d
         detail:
           "The saved copy looks damaged. You can start fresh, and Tenace will keep that copy on this device.",
       };
+    case "archiveFailed":
+      return {
+        title: "We could not start fresh",
+        detail: `The saved copy of your ${name} is still on this device, which may be full. Free up some space, then choose Start fresh again.`,
+      };
     case "newerFormat":
       return {
         title: "Please update Tenace",
