@@ -20,7 +20,7 @@ const TRICK_VALUES: Record<Strain, number> = { C: 20, D: 20, H: 30, S: 30, NT: 3
 const DOUBLING_FACTORS: Record<Doubling, number> = { "": 1, X: 2, XX: 4 };
 const GAME_TRICK_SCORE = 100;
 
-function calculateTrickScore({ level, strain, doubling }: Contract): number {
+export function calculateTrickScore({ level, strain, doubling }: Contract): number {
   const firstTrickBonus = strain === "NT" ? 10 : 0;
   return (level * TRICK_VALUES[strain] + firstTrickBonus) * DOUBLING_FACTORS[doubling];
 }
