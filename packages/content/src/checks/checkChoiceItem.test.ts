@@ -1,11 +1,11 @@
 import { createAuction, createChoiceItem } from "../../test/builders";
 import { matchProblem } from "../../test/problems";
-import type { Assertion } from "../assertionSchema";
+import type { AssertionOf } from "../assertionSchema";
 import type { ChoiceItem } from "../schema";
 import { checkChoiceItem } from "./checkChoiceItem";
 
 type RejectionRow = [title: string, overrides: Partial<ChoiceItem>, field: string, text: string];
-type BidPromise = Extract<Assertion, { type: "bidPromise" }>;
+type BidPromise = AssertionOf<"bidPromise">;
 
 describe("options", () => {
   test("accepts a key among distinct options with a reason for each wrong one", () => {

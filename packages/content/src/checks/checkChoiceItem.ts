@@ -1,7 +1,4 @@
 import {
-  CALLS,
-  type Call,
-  formatCall,
   getHandProfile,
   getSeatToCall,
   isAuctionComplete,
@@ -10,41 +7,12 @@ import {
   parseHand,
   SUITS,
 } from "@tenace/bridge-engine";
-import type { Assertion } from "../assertionSchema";
+import type { Assertion, AssertionOf } from "../assertionSchema";
 import type { ChoiceItem } from "../schema";
-import { computeAnswer, requireField } from "./computeAnswer";
+import { requireField } from "./answers/itemFields";
+import { computeAnswer } from "./computeAnswer";
+import { findOptionCall, matchesExpectedValue } from "./optionText";
 import { catchProblems, checkCondition, type Problem } from "./problem";
-
-type BidPromise = Extract<Assertion, { type: "bidPromise" }>;
-
-function findOptionCall(option: string): Call | undefined {
-  return CALLS.find((call) => formatCall(call) === option);
-}
-
-/** Returns the first number in `option`, reading "−100", "1,430" and "2½". */
-function parseOptionNumber(option: string): number {
-  const text = option.replace("−", "-").replaceAll(",", "").replace("½", ".5");
-  return Number(/-?\d*\.?\d+/.exec(text)?.[0]);
-}
-
-function matchesExpectedValue(option: string, expected: number | string): boolean {
-  if (typeof expected === "number") return parseOptionNumber(option) === expected;
-  const [firstClause = ""] = option.split(/[,:]/);
-  return firstClause.toLowerCase() === expected.toLowerCase();
-}
-
-function checkOnlyAnswerMatches(
-  item: ChoiceItem,
-  expected: number | string,
-  isMatch: (option: string) => boolean,
-): Problem[] {
-  const matchingOptions = item.options.filter(isMatch);
-  return checkCondition(
-    matchingOptions.length === 1 && matchingOptions[0] === item.answer,
-    "answer",
-    `The engine expects ${expected}, which matches [${matchingOptions.join(", ")}]; the key is "${item.answer}"`,
-  );
-}
 
 function checkRange(
   field: string,
@@ -58,7 +26,7 @@ function checkRange(
   );
 }
 
-function checkBidPromise(item: ChoiceItem, promise: BidPromise): Problem[] {
+function checkBidPromise(item: ChoiceItem, promise: AssertionOf<"bidPromise">): Problem[] {
   const { points, lengths } = getHandProfile(parseHand(requireField(item, "hand")));
   return [
     ...checkRange("assertion.points", points, promise.points),
@@ -78,25 +46,14 @@ function checkBidPromise(item: ChoiceItem, promise: BidPromise): Problem[] {
 }
 
 function checkAssertion(item: ChoiceItem, assertion: Assertion): Problem[] {
-  switch (assertion.type) {
-    case "bidPromise":
-      return checkBidPromise(item, assertion);
-    case "legalCall":
-    case "illegalCall":
-      return checkOnlyAnswerMatches(item, `one ${assertion.type}`, (option) => {
-        const call = findOptionCall(option);
-        if (!call) throw new Error(`Option "${option}" is not a call`);
-        return (
-          isLegalCall(requireField(item, "auction"), call) === (assertion.type === "legalCall")
-        );
-      });
-    default: {
-      const expected = computeAnswer(item, assertion);
-      return checkOnlyAnswerMatches(item, expected, (option) =>
-        matchesExpectedValue(option, expected),
-      );
-    }
-  }
+  if (assertion.type === "bidPromise") return checkBidPromise(item, assertion);
+  const expected = computeAnswer(item, assertion);
+  const matchingOptions = item.options.filter((option) => matchesExpectedValue(option, expected));
+  return checkCondition(
+    matchingOptions.length === 1 && matchingOptions[0] === item.answer,
+    "answer",
+    `The engine expects ${expected}, which matches [${matchingOptions.join(", ")}]; the key is "${item.answer}"`,
+  );
 }
 
 /** A bidding question shows a hand and an unfinished auction, and offers only calls. */
