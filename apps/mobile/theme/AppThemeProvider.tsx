@@ -1,4 +1,5 @@
 import { createContext, type ReactNode, use, useMemo } from "react";
+import { useWindowDimensions } from "react-native";
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./palettes";
 
 interface ThemeOptions {
@@ -8,12 +9,15 @@ interface ThemeOptions {
 
 export interface AppTheme extends ThemeOptions {
   readonly colors: Palette;
+  /** The system text size, where 1 is the default. */
+  readonly fontScale: number;
 }
 
 const AppThemeContext = createContext<AppTheme>({
   colors: DARK_PALETTE,
   isDark: true,
   hasFourColorSuits: false,
+  fontScale: 1,
 });
 
 export function AppThemeProvider({
@@ -21,9 +25,10 @@ export function AppThemeProvider({
   hasFourColorSuits,
   children,
 }: ThemeOptions & { children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const theme = useMemo(
-    () => ({ colors: isDark ? DARK_PALETTE : LIGHT_PALETTE, isDark, hasFourColorSuits }),
-    [isDark, hasFourColorSuits],
+    () => ({ colors: isDark ? DARK_PALETTE : LIGHT_PALETTE, isDark, hasFourColorSuits, fontScale }),
+    [isDark, hasFourColorSuits, fontScale],
   );
   return <AppThemeContext value={theme}>{children}</AppThemeContext>;
 }

@@ -5,6 +5,8 @@ export interface GlossaryEntry {
   readonly definition: string;
 }
 
+export const BLOCK_MARKER_PATTERN = /^[#>-] /gm;
+
 const GLOSSARY_LINK_PATTERN = /\[([^\]]+)\]\(glossary:([^)]+)\)/g;
 
 export function listGlossaryEntries(): readonly GlossaryEntry[] {
@@ -22,4 +24,9 @@ export function listLinkedTermIds(markdown: string): string[] {
 /** Removes glossary links and bold markers, keeping their text. */
 export function removeInlineMarkup(markdown: string): string {
   return markdown.replace(GLOSSARY_LINK_PATTERN, "$1").replace(/\*\*([^*]+)\*\*/g, "$1");
+}
+
+/** Also removes the markers of headings, list rows and tips. */
+export function removeMarkup(markdown: string): string {
+  return removeInlineMarkup(markdown.replace(BLOCK_MARKER_PATTERN, ""));
 }

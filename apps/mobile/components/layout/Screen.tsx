@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
+import { NavigationContext } from "expo-router/react-navigation";
+import { type ReactNode, use, useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { TapGuard } from "@/components/ui/TapGuard";
+import { TapGuard, useTapGuardRestart } from "@/components/ui/TapGuard";
 import { useColors } from "@/theme/AppThemeProvider";
 import { layout, spacing } from "@/theme/tokens";
 
@@ -18,6 +19,14 @@ interface ScreenBodyProps {
   readonly children: ReactNode;
 }
 
+/** Restarts the screen's guard when going back uncovers it. */
+function FocusTapGuard(): null {
+  const navigation = use(NavigationContext);
+  const restartTapGuard = useTapGuardRestart();
+  useEffect(() => navigation?.addListener("focus", restartTapGuard), [navigation, restartTapGuard]);
+  return null;
+}
+
 /** The page background and a centered column below the status bar. */
 export function Screen({ backdrop, children }: ScreenProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
@@ -30,7 +39,10 @@ export function Screen({ backdrop, children }: ScreenProps): ReactNode {
       ]}
     >
       {backdrop}
-      <TapGuard style={styles.column}>{children}</TapGuard>
+      <TapGuard style={styles.column}>
+        <FocusTapGuard />
+        {children}
+      </TapGuard>
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import { toSpokenText } from "@/text/spokenText";
 import { useAppTheme } from "@/theme/AppThemeProvider";
+import { getTextStyle } from "@/theme/textStyles";
 import { maxFontScale, type TextVariant, textVariants } from "@/theme/tokens";
 import { renderSymbols } from "./renderSymbols";
 
@@ -15,25 +16,17 @@ export interface AppTextProps extends TextProps {
   readonly fixedSize?: number;
 }
 
-/** League Spartan's capitals sit this far above the center of the line. */
-const BASELINE_OFFSET_EM = 0.08;
-
-const variantStyles = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(textVariants).map(([name, style]): [string, TextStyle] => [
-      name,
-      { ...style, top: style.fontSize * BASELINE_OFFSET_EM, includeFontPadding: false },
-    ]),
-  ),
-);
-
-/** All text goes through here, for its baseline, its suit symbols and their spoken form. */
+/**
+ * All text goes through here, for its baseline, its suit symbols and their spoken form. It applies
+ * the system text size itself, because Android's `maxFontSizeMultiplier` does not limit line height.
+ */
 export function AppText({
   variant = "body",
   color,
   isSecondary = false,
   isCentered = false,
   fixedSize,
+  maxFontSizeMultiplier,
   style,
   children,
   ...textProps
@@ -41,19 +34,17 @@ export function AppText({
   const theme = useAppTheme();
   const isString = typeof children === "string";
   const spokenText = isString ? toSpokenText(children) : undefined;
+  const scale = fixedSize
+    ? fixedSize / textVariants[variant].fontSize
+    : Math.min(theme.fontScale, maxFontSizeMultiplier ?? maxFontScale.text);
+  const themeColor = isSecondary ? theme.colors.secondaryText : theme.colors.text;
   return (
     <Text
       aria-label={spokenText === children ? undefined : spokenText}
-      maxFontSizeMultiplier={fixedSize ? maxFontScale.fixed : maxFontScale.text}
+      allowFontScaling={false}
       style={[
-        variantStyles[variant],
-        { color: color ?? (isSecondary ? theme.colors.secondaryText : theme.colors.text) },
+        getTextStyle(variant, scale, color ?? themeColor),
         isCentered && styles.centered,
-        fixedSize !== undefined && {
-          fontSize: fixedSize,
-          lineHeight: Math.round(fixedSize * 1.1),
-          top: fixedSize * BASELINE_OFFSET_EM,
-        },
         style,
       ]}
       {...textProps}

@@ -1,11 +1,11 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { Modal, Pressable, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useColors } from "@/theme/AppThemeProvider";
 import { layout, spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { Sheet } from "./Sheet";
-import { TapGuard } from "./TapGuard";
+import { TapGuard, useTapGuardRestart } from "./TapGuard";
 
 interface ModalSheetProps {
   readonly title: string;
@@ -18,6 +18,9 @@ interface ModalSheetProps {
 /** A sheet over the whole screen. It is open for as long as it is mounted. */
 export function ModalSheet({ title, footer, onClose, children }: ModalSheetProps): ReactNode {
   const colors = useColors();
+  // Closing uncovers the screen's controls.
+  const restartTapGuard = useTapGuardRestart();
+  useEffect(() => restartTapGuard, [restartTapGuard]);
   const header = (
     <AppText role="heading" variant="heading" style={styles.spaced}>
       {title}
@@ -34,7 +37,14 @@ export function ModalSheet({ title, footer, onClose, children }: ModalSheetProps
       {/* On Android a modal is a separate window, which needs its own gesture root. */}
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.scrim }]}>
         <TapGuard style={styles.fill} onAccessibilityEscape={onClose}>
-          <Pressable role="button" aria-label="Dismiss" onPress={onClose} style={styles.fill} />
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            testID="sheet-scrim"
+            onPress={onClose}
+            style={styles.fill}
+          />
           <View style={styles.column}>
             <Sheet
               header={header}

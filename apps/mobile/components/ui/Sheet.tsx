@@ -36,8 +36,9 @@ export function Sheet({ header, children, footer, onSwipeDown, onSwipeUp }: Shee
     .onUpdate(({ translationY }) => {
       offset.value = Math.max(translationY, 0);
     })
-    .onEnd(({ translationY }) => {
+    .onEnd(({ translationY }, isCompleted) => {
       offset.value = withSpring(0, SHEET_SPRING);
+      if (!isCompleted) return;
       if (translationY > SWIPE_DISTANCE) onSwipeDown();
       if (translationY < -SWIPE_DISTANCE) onSwipeUp?.();
     });

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useEffect, useState } from "react";
+import { createContext, type ReactNode, useEffect, useReducer } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRequiredContext } from "@/services/useRequiredContext";
@@ -11,6 +11,11 @@ const TOAST_DURATION_MS = 3500;
 /** Shows a toast, or hides the current one for null. */
 type SetToast = (toast: NoticeContent | null) => void;
 
+interface ToastState {
+  readonly toast: NoticeContent | null;
+  readonly toastId: number;
+}
+
 const ToastContext = createContext<SetToast | null>(null);
 
 export function useToast(): SetToast {
@@ -19,7 +24,14 @@ export function useToast(): SetToast {
 
 /** Hosts one short-lived notice over the top of the screen. It never blocks a tap. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
-  const [toast, setToast] = useState<NoticeContent | null>(null);
+  // Each toast gets a new id, so that a repeated message is animated and announced again.
+  const [{ toast, toastId }, setToast] = useReducer(
+    (state: ToastState, nextToast: NoticeContent | null) => ({
+      toast: nextToast,
+      toastId: state.toastId + 1,
+    }),
+    { toast: null, toastId: 0 },
+  );
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -32,7 +44,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <Entrance key={toast.message} offsetY={-16} style={[styles.toast, { top: insets.top }]}>
+        <Entrance key={toastId} offsetY={-16} style={[styles.toast, { top: insets.top }]}>
           <Notice {...toast} />
         </Entrance>
       )}

@@ -1,4 +1,9 @@
-import { findGlossaryEntry, listLinkedTermIds, removeInlineMarkup } from "../glossary";
+import {
+  BLOCK_MARKER_PATTERN,
+  findGlossaryEntry,
+  listLinkedTermIds,
+  removeInlineMarkup,
+} from "../glossary";
 import { checkCondition, type Problem } from "./problem";
 
 const MAX_COACHING_WORD_COUNT = 60;
@@ -37,7 +42,7 @@ export function checkInlineMarkdown(field: string, markdown: string): Problem[] 
 
 /** Checks a heading followed by paragraphs, "- " list rows and "> " tips. */
 export function checkCoachingMarkdown(markdown: string): Problem[] {
-  const inlineMarkdown = markdown.replace(/^[#>-] /gm, "");
+  const inlineMarkdown = markdown.replace(BLOCK_MARKER_PATTERN, "");
   const wordCount = removeInlineMarkup(inlineMarkdown).trim().split(/\s+/).length;
   return [
     ...checkCondition(

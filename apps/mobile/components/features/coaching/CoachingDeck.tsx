@@ -1,4 +1,4 @@
-import { findPackLesson, type Lesson } from "@tenace/content";
+import { findPackLesson, type Lesson, removeMarkup } from "@tenace/content";
 import { completeLesson } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -35,7 +35,7 @@ export function CoachingDeck({ lesson, isRefresher }: CoachingDeckProps): ReactN
   const card = coachingCards[cardIndex];
   const lastIndex = coachingCards.length - 1;
   const status = `${cardIndex + 1} of ${coachingCards.length}`;
-  useAnnouncement(`Card ${status}`);
+  useAnnouncement(`Card ${status}. ${removeMarkup(card?.markdown ?? "")}`);
 
   function turnCard(offset: -1 | 1): void {
     const nextIndex = cardIndex + offset;

@@ -27,9 +27,9 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactNode {
     .onUpdate(({ translationX }) => {
       dragX.value = translationX;
     })
-    .onEnd(({ translationX, velocityX }) => {
+    .onEnd(({ translationX, velocityX }, isCompleted) => {
       const distance = translationX + velocityX * FLICK_PROJECTION_SECONDS;
-      const isSwipe = Math.abs(distance) > SWIPE_DISTANCE;
+      const isSwipe = isCompleted && Math.abs(distance) > SWIPE_DISTANCE;
       dragX.value = withSpring(0, motion.spring);
       if (isSwipe) scheduleOnRN(onSwipe, distance < 0 ? 1 : -1);
     });

@@ -2,8 +2,10 @@ import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
 import { MessageScreen } from "@/components/layout/Message";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { useAppNavigation } from "@/navigation/useAppNavigation";
 
 export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { returnToPath } = useAppNavigation();
   return (
     <MessageScreen
       icon="alert-circle-outline"
@@ -12,6 +14,7 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
       detail="Tenace could not show this screen. Your progress is safe."
     >
       <ActionButton label="Try again" onPress={retry} />
+      <ActionButton label="Go to Home" emphasis="secondary" onPress={() => returnToPath("/")} />
     </MessageScreen>
   );
 }

@@ -41,7 +41,7 @@ export function PaywallScreen({ nextPath }: { nextPath: string | undefined }): R
     ? outcome === "Purchased" && !hasRedundantSubscription
     : hasPlus;
   const leavePaywall = useEffectEvent(() => {
-    setToast(STORE_NOTICES[latestKind === "restore" ? "Restored" : "Purchased"]);
+    if (latestKind) setToast(STORE_NOTICES[latestKind === "restore" ? "Restored" : "Purchased"]);
     if (nextPath) replacePath(nextPath);
     else goBack();
   });

@@ -1,6 +1,7 @@
 import { searchGlossary } from "@tenace/content";
 import { type ReactNode, useRef, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Message } from "@/components/layout/Message";
 import { SearchField } from "@/components/ui/SearchField";
 import { TintedIcon } from "@/components/ui/TintedIcon";
@@ -24,6 +25,7 @@ function NoMatches(): ReactNode {
 
 export function GlossaryList(): ReactNode {
   const [query, setQuery] = useState("");
+  const insets = useSafeAreaInsets();
   const listRef = useRef<FlatList>(null);
 
   function changeQuery(nextQuery: string): void {
@@ -32,7 +34,11 @@ export function GlossaryList(): ReactNode {
   }
 
   return (
-    <>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={insets.top}
+      style={styles.page}
+    >
       <View style={styles.search}>
         <SearchField label="Search the glossary" query={query} onChangeQuery={changeQuery} />
       </View>
@@ -43,15 +49,15 @@ export function GlossaryList(): ReactNode {
         ItemSeparatorComponent={Separator}
         ListEmptyComponent={NoMatches}
         windowSize={5}
-        automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
       />
-    </>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1 },
   search: { paddingHorizontal: layout.pageMargin, paddingVertical: spacing.xs },
   list: { paddingHorizontal: layout.pageMargin },
 });

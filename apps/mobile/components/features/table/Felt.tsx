@@ -1,6 +1,7 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { memo, type ReactNode, useId } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Defs, LinearGradient, Path, RadialGradient, Rect, Stop } from "react-native-svg";
+import Svg, { Defs, Path, RadialGradient, Stop } from "react-native-svg";
 import { useColors } from "@/theme/AppThemeProvider";
 import { useViewport } from "@/theme/useViewport";
 import { SEAT_MARKER_SIZE } from "./SeatMarker";
@@ -14,7 +15,7 @@ export const Felt = memo(function Felt(): ReactNode {
   const { felt, page } = useColors();
   const { columnWidth, isWide } = useViewport();
   const fillId = useId();
-  const fadeId = useId();
+
   const centerX = columnWidth / 2;
   // On a phone the arch runs off both sides. In a centered column it has to fit.
   const archRadius = isWide ? centerX - RIM_WIDTH : columnWidth * 0.56;
@@ -36,14 +37,14 @@ export const Felt = memo(function Felt(): ReactNode {
             <Stop offset={0} stopColor={felt.center} />
             <Stop offset={1} stopColor={felt.edge} />
           </RadialGradient>
-          <LinearGradient id={fadeId} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0.65} stopColor={page} stopOpacity={0} />
-            <Stop offset={0.98} stopColor={page} stopOpacity={1} />
-          </LinearGradient>
         </Defs>
         <Path d={arch} fill={`url(#${fillId})`} stroke={felt.rim} strokeWidth={RIM_WIDTH} />
-        <Rect width="100%" height="101%" fill={`url(#${fadeId})`} />
       </Svg>
+      <LinearGradient
+        colors={[`${page}00`, page]}
+        locations={[0.65, 0.98]}
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 });

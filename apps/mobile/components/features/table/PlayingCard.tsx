@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useAppTheme } from "@/theme/AppThemeProvider";
 import { getSuitInkName } from "@/theme/suitColors";
-import { radius } from "@/theme/tokens";
+import { radius, spacing } from "@/theme/tokens";
 
 export interface CardSize {
   readonly width: number;
@@ -40,7 +40,7 @@ export const PlayingCard = memo(function PlayingCard({
       aria-hidden
       style={[
         styles.card,
-        hasCornerIndex && styles.cornerIndex,
+        hasCornerIndex && [styles.cornerIndex, { paddingRight: width / 2 }],
         {
           width,
           height,
@@ -50,21 +50,10 @@ export const PlayingCard = memo(function PlayingCard({
         },
       ]}
     >
-      <AppText
-        variant="heading"
-        color={ink}
-        fixedSize={indexSize}
-        isCentered
-        style={{ width: indexSize * 1.2 }}
-      >
+      <AppText variant="display" color={ink} fixedSize={indexSize}>
         {formatRank(getRank(card))}
       </AppText>
-      <AppText
-        color={ink}
-        fixedSize={indexSize}
-        isCentered
-        style={{ width: indexSize * 1.2, marginTop: -indexSize * 0.15 }}
-      >
+      <AppText variant="display" color={ink} fixedSize={indexSize}>
         {SUIT_SYMBOLS[suit]}
       </AppText>
     </View>
@@ -73,10 +62,5 @@ export const PlayingCard = memo(function PlayingCard({
 
 const styles = StyleSheet.create({
   card: { alignItems: "center", justifyContent: "center", borderRadius: radius.card },
-  cornerIndex: {
-    alignItems: "flex-start",
-    justifyContent: "flex-start",
-    paddingTop: 4,
-    paddingLeft: 1,
-  },
+  cornerIndex: { justifyContent: "flex-start", paddingTop: spacing.xs },
 });
