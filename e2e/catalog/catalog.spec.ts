@@ -14,7 +14,7 @@ import {
 } from "../support/displayProfiles";
 import { test } from "../support/fixtures";
 import type { ScreenState } from "./screenState";
-import { MAX_SCROLL_COUNT, resetScrollPositions, scrollToNextPage } from "./scrolling";
+import { MAX_SCROLL_COUNT, saveScrollPositions, scrollToNextPage } from "./scrolling";
 import { ERROR_STATES } from "./states/errorStates";
 import { ITEM_STATES } from "./states/itemStates";
 import { LESSON_STATES } from "./states/lessonStates";
@@ -72,7 +72,7 @@ async function captureProfile(
   const { page } = app;
   const basePath = path.join(OUTPUT_DIRECTORY, getProfileName(profile), state.name);
   await app.setDisplay(profile);
-  await resetScrollPositions(page);
+  const restoreScrollPositions = await saveScrollPositions(page);
   await app
     .getText(state.expectedText)
     .evaluate((element) => element.scrollIntoView({ block: "nearest" }));
@@ -83,9 +83,11 @@ async function captureProfile(
   // Only the contrast check needs its content on screen.
   const scrollCount = profile.device === PHONE ? MAX_SCROLL_COUNT : 0;
   for (let index = 1; index <= scrollCount && (await scrollToNextPage(page)); index += 1) {
+    await app.waitForScrollEvent();
     await page.screenshot({ path: `${basePath}.scroll${index}.png` });
     violations.push(...(await findLowContrastTexts(page)));
   }
+  await restoreScrollPositions();
   return [...new Set(violations)].map((violation) => `${getProfileName(profile)}: ${violation}`);
 }
 

@@ -3,10 +3,15 @@ import type { Page } from "@playwright/test";
 /** A longer list is sampled at even intervals. */
 export const MAX_SCROLL_COUNT = 3;
 
-export async function resetScrollPositions(page: Page): Promise<void> {
-  await page.evaluate(() => {
-    for (const element of document.querySelectorAll("div")) element.scrollTop = 0;
-  });
+/** Returns a function that restores the current position of every scroll view. */
+export async function saveScrollPositions(page: Page): Promise<() => Promise<void>> {
+  const savedPositions = await page.evaluateHandle(() =>
+    [...document.querySelectorAll("div")].map((element) => ({ element, top: element.scrollTop })),
+  );
+  return () =>
+    savedPositions.evaluate((positions) => {
+      for (const { element, top } of positions) element.scrollTop = top;
+    });
 }
 
 /** Scrolls each vertical scroll view down a page. Returns false when all were at their ends. */

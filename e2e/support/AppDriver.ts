@@ -8,6 +8,7 @@ import { type DisplayProfile, emulateDisplay } from "./displayProfiles";
 /** Longer than the app's double-tap interval, and shorter than its briefest feedback. */
 const TAP_INTERVAL_MS = 400;
 const FRAME_MS = 16;
+const SCROLL_THROTTLE_MS = 50;
 const SWIPE_STEP_COUNT = 8;
 
 /**
@@ -67,8 +68,10 @@ export class AppDriver {
     }
   }
 
-  /** Drags one finger across the middle of a phone screen. */
-  async swipeScreen(direction: "left" | "right"): Promise<void> {
+  /** Drags one finger across the card, at phone size. */
+  async swipeCoachingCard(direction: "left" | "right"): Promise<void> {
+    // A trial tap waits until the screen accepts touches.
+    await this.getControl("Close").tap({ trial: true });
     const [startX, endX] = direction === "left" ? [310, 80] : [80, 310];
     for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
       await this.session.send("Input.dispatchTouchEvent", {
@@ -109,6 +112,12 @@ export class AppDriver {
       await waitForFrame();
     });
     await this.advancePausedClock(FRAME_MS);
+  }
+
+  /** Waits until the app has handled a scroll and is ready for the next one. */
+  async waitForScrollEvent(): Promise<void> {
+    await this.waitForRender();
+    await this.advancePausedClock(SCROLL_THROTTLE_MS - FRAME_MS);
   }
 
   private async tapElement(locator: Locator): Promise<void> {

@@ -2,13 +2,19 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import type { LaunchOptions } from "@playwright/test";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+/** In order of preference. The headless shell has no browser interface, so it is the fastest. */
+const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 function findChromiumOnPath(): string {
-  const executablePath = (process.env.PATH ?? "")
-    .split(path.delimiter)
-    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
-    .find(existsSync);
+  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  ).find(existsSync);
   if (!executablePath)
     throw new Error(`None of ${EXECUTABLE_NAMES.join(", ")} is on PATH; set CHROMIUM_PATH`);
   return executablePath;

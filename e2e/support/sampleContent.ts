@@ -1,10 +1,21 @@
 import { getLegalCards, getSeatToPlay } from "@tenace/bridge-engine";
 import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
 import { getDiagramPosition, type Item, type PlayItem } from "@tenace/content";
+import { getTopicQuiz } from "@tenace/content/test/catalogItems";
 import { createHandDealer, shuffleTimedItems } from "@tenace/learning-engine";
+
+/** A new learner's Daily session is the first quiz of the Card room. */
+export const FIRST_DAILY_ITEMS = getTopicQuiz("card").loadPack().items;
 
 /** The `seed` launch parameter for which Endless and Timed ask the items listed here. */
 export const SEED = 3;
+
+/** Matches the spoken label of a trick with all four cards. */
+export const COMPLETE_TRICK_PATTERN = /^This trick:( [^.]+\.){3}/;
+
+export function getItemUrl(item: Item): string {
+  return `/?item=${encodeURIComponent(item.id)}`;
+}
 
 export function listEndlessItems(itemCount: number): Item[] {
   const dealHand = createHandDealer(createSeededRandom(SEED));

@@ -1,22 +1,33 @@
 import { getPartner, getSeatToPlay, isSameSide, type Seat } from "@tenace/bridge-engine";
-import { getDiagramPosition, type Item, isOpeningLead, type PlayItem } from "@tenace/content";
+import {
+  findItemQuiz,
+  getDiagramPosition,
+  type Item,
+  isOpeningLead,
+  type PlayItem,
+  type RoomId,
+} from "@tenace/content";
 import { CATALOG_ITEMS, getElement, PLAY_ITEMS } from "@tenace/content/test/catalogItems";
 import { listAnswers } from "@tenace/dev/sampleProgress";
 import { createHandItem, gradeAnswer } from "@tenace/learning-engine";
-import { findMaximum, listIllegalCards } from "../../support/sampleContent";
+import {
+  COMPLETE_TRICK_PATTERN,
+  findMaximum,
+  getItemUrl,
+  listIllegalCards,
+} from "../../support/sampleContent";
 import { ILLUSTRATION_SIZES } from "../illustrationSizes";
 import { answerCorrectly, answerIncorrectly, type ScreenState } from "../screenState";
 
-/** Returns the first full deal, past its opening lead, whose seat to play satisfies `isMatch`. */
-function findDealInPlay(isMatch: (seatToPlay: Seat, declarer: Seat) => boolean): PlayItem {
-  const items = PLAY_ITEMS.filter(
-    ({ diagram }) => !diagram.leader && !isOpeningLead(diagram),
-  ).filter(({ diagram }) => isMatch(getSeatToPlay(getDiagramPosition(diagram)), diagram.declarer));
+/** Returns the room's first full deal, past its opening lead, whose seat to play satisfies `isMatch`. */
+function findDealInPlay(
+  roomId: RoomId,
+  isMatch: (seatToPlay: Seat, declarer: Seat) => boolean,
+): PlayItem {
+  const items = PLAY_ITEMS.filter(({ id }) => findItemQuiz(id)?.roomId === roomId)
+    .filter(({ diagram }) => !diagram.leader && !isOpeningLead(diagram))
+    .filter(({ diagram }) => isMatch(getSeatToPlay(getDiagramPosition(diagram)), diagram.declarer));
   return getElement(items, 0);
-}
-
-function getItemUrl(item: Item): string {
-  return `/?item=${encodeURIComponent(item.id)}`;
 }
 
 const CHOICE_ITEMS = CATALOG_ITEMS.filter((item) => item.kind === "mc");
@@ -27,7 +38,7 @@ const FOUR_HAND_ITEMS = PLAY_ITEMS.filter(({ diagram }) => diagram.visibleSeats.
 
 const CHOICE_ITEM = getElement(TEXT_ONLY_ITEMS, 0);
 const BID_ITEM = createHandItem("S:KJ4 H:AQ72 D:K83 C:QJ5");
-const PLAY_ITEM = findDealInPlay((seat, declarer) => seat === declarer);
+const PLAY_ITEM = findDealInPlay("declarer", (seat, declarer) => seat === declarer);
 const FOLLOW_SUIT_ITEM = findMaximum(PLAY_ITEMS, (item) => listIllegalCards(item).length);
 const LATE_TRICK_ITEM = findMaximum(PLAY_ITEMS, ({ diagram }) => diagram.playedCards.length);
 const LONGEST_EXPLANATION = findMaximum(
@@ -54,8 +65,8 @@ const SAMPLE_ITEMS: Readonly<Record<string, Item>> = {
     ILLUSTRATION_SIZES.auction,
   ),
   "play-declarer": PLAY_ITEM,
-  "play-dummy": findDealInPlay((seat, declarer) => seat === getPartner(declarer)),
-  "play-defender": findDealInPlay((seat, declarer) => !isSameSide(seat, declarer)),
+  "play-dummy": findDealInPlay("declarer", (seat, declarer) => seat === getPartner(declarer)),
+  "play-defender": findDealInPlay("defense", (seat, declarer) => !isSameSide(seat, declarer)),
   "play-opening-lead": getElement(
     PLAY_ITEMS.filter(({ diagram }) => isOpeningLead(diagram)),
     0,
@@ -117,7 +128,7 @@ export const ITEM_STATES: readonly ScreenState[] = [
     name: "play-earlier-trick",
     url: getItemUrl(LATE_TRICK_ITEM),
     steps: ["Previous trick"],
-    expectedText: /^This trick:( [^.]+\.){3}/,
+    expectedText: COMPLETE_TRICK_PATTERN,
   },
   {
     name: "play-replay",

@@ -1,6 +1,11 @@
-import { getElement, getTopicQuiz } from "@tenace/content/test/catalogItems";
+import { getElement } from "@tenace/content/test/catalogItems";
 import { TIMED_DURATION_MS } from "@tenace/learning-engine";
-import { listEndlessItems, listTimedItems, SEED } from "../../support/sampleContent";
+import {
+  FIRST_DAILY_ITEMS,
+  listEndlessItems,
+  listTimedItems,
+  SEED,
+} from "../../support/sampleContent";
 import {
   advanceClock,
   answerCorrectly,
@@ -9,9 +14,6 @@ import {
   type ScreenState,
   tapInDevMenu,
 } from "../screenState";
-
-/** A new learner's Daily session is the first quiz of the Card room. */
-const FIRST_DAILY_ITEMS = getTopicQuiz("card").loadPack().items;
 
 const ENDLESS_URL = `/endless?scenario=subscriber&seed=${SEED}`;
 const ENDLESS_ITEMS = listEndlessItems(4);
