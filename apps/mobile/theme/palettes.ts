@@ -50,7 +50,7 @@ export const DARK_PALETTE = {
     center: "#0f3a22",
     edge: "#051409",
     rim: "#15361f",
-    highlight: "#1a5531",
+    highlight: "#164c2c",
     shade: "#0a2714",
   },
   /** Calendar days, from a few answers to many. */

@@ -42,8 +42,8 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-/** Limits on the system text size, for text inside a drawing or a fixed grid. */
-export const maxFontScale = { fixed: 1, grid: 1.3, text: 2 } as const;
+/** Limits on the system text size, for text inside a drawing, a fixed grid or a pinned button. */
+export const maxFontScale = { fixed: 1, grid: 1.3, button: 1.5, text: 2 } as const;
 
 export const motion = {
   fadeMs: 220,

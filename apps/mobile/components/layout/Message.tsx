@@ -59,5 +59,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
-  picture: { marginBottom: spacing.md },
+  picture: { marginBottom: spacing.lg },
 });

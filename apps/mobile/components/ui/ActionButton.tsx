@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
 import type { Palette, Tint } from "@/theme/palettes";
-import { layout, radius, spacing } from "@/theme/tokens";
+import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -53,7 +53,13 @@ export function ActionButton({
     >
       {isBusy && <ActivityIndicator aria-label="Please wait" color={foreground} />}
       {icon && <Icon name={icon} size={18} color={foreground} />}
-      <AppText variant="button" color={foreground} isCentered style={styles.label}>
+      <AppText
+        variant="button"
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={maxFontScale.button}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

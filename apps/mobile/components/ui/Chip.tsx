@@ -10,14 +10,20 @@ interface ChipProps {
   readonly label: string;
   readonly tint: TintName;
   readonly icon?: IconName;
+  readonly maxFontSizeMultiplier?: number;
 }
 
-export function Chip({ label, tint, icon }: ChipProps): ReactNode {
+export function Chip({ label, tint, icon, maxFontSizeMultiplier }: ChipProps): ReactNode {
   const { foreground, background } = useColors().tints[tint];
   return (
     <View style={[styles.chip, { backgroundColor: background }]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <AppText variant="detailBold" color={foreground} style={styles.label}>
+      <AppText
+        variant="detailBold"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

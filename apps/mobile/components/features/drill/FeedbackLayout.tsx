@@ -1,5 +1,5 @@
 import type { Item } from "@tenace/content";
-import { type DrillAnswer, findCoachingLesson, formatAnswer } from "@tenace/learning-engine";
+import { type DrillAnswer, findCoachingLesson } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ActionButtonProps } from "@/components/ui/ActionButton";
@@ -10,10 +10,10 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextButton } from "@/components/ui/TextButton";
 import { useAndroidBack } from "@/navigation/useAndroidBack";
-import { useColors } from "@/theme/AppThemeProvider";
-import { layout, radius, spacing } from "@/theme/tokens";
+import { layout, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { LessonText } from "../glossary/LessonText";
+import { AnswerKey } from "./AnswerKey";
 import { describeChoice } from "./answerText";
 import { ReviewNote } from "./ReviewNote";
 import { Verdict } from "./Verdict";
@@ -36,30 +36,9 @@ interface FeedbackLayoutProps extends FeedbackProps {
   readonly children?: ReactNode;
 }
 
-const KEY_LABELS: Record<Item["kind"], string> = {
-  mc: "Correct answer",
-  bid: "Correct bid",
-  play: "Correct card",
-};
-
 /** What stays in view when the table does not fit: the trick in the middle, or the hand below. */
 function getTableAnchor(item: Item): number {
   return item.kind === "play" || (item.kind === "mc" && item.trick) ? 0.65 : 1;
-}
-
-function AnswerKey({ item }: { item: Item }): ReactNode {
-  const colors = useColors();
-  const acceptedAnswers = [item.answer, ...(item.kind === "play" ? item.alternativeAnswers : [])];
-  return (
-    <View accessible style={[styles.answerKey, { backgroundColor: colors.inset }]}>
-      <AppText variant="row" isSecondary>
-        {KEY_LABELS[item.kind]}
-      </AppText>
-      <AppText variant="subheading" color={colors.tints.green.foreground}>
-        {acceptedAnswers.map((answer) => formatAnswer(item, answer)).join(" or ")}
-      </AppText>
-    </View>
-  );
 }
 
 /** An answered item: its table above a sheet that collapses to show more of the table. */
@@ -80,6 +59,8 @@ export function FeedbackLayout({
   useAndroidBack(isExpanded, toggleSheet);
   const lesson = findCoachingLesson(item);
   const isCramped = isShort || hasLargeText;
+  // Large text on a short screen leaves room for the explanation or the table, not both.
+  const showsTable = !(isExpanded && isShort && hasLargeText);
   const toggleLabel = isExpanded ? "View table" : "Explanation";
 
   function runTableAction(): void {
@@ -116,20 +97,24 @@ export function FeedbackLayout({
   return (
     <View style={styles.layout}>
       <View style={styles.spacer} />
-      <HintedScrollView
-        style={isExpanded && { flexShrink: 0, maxHeight: isCramped ? "34%" : "50%" }}
-        contentStyle={styles.tableContent}
-        anchorFraction={getTableAnchor(item)}
-      >
-        {(item.kind === "mc" || !isExpanded) && (
-          <AppText variant="rowTitle" isCentered style={styles.prompt}>
-            {item.prompt}
-          </AppText>
-        )}
-        {table}
-      </HintedScrollView>
-      <View style={styles.spacer} />
-      {tableControls}
+      {showsTable && (
+        <>
+          <HintedScrollView
+            style={isExpanded && { flexShrink: 0, maxHeight: isCramped ? "34%" : "50%" }}
+            contentStyle={styles.tableContent}
+            anchorFraction={getTableAnchor(item)}
+          >
+            {(item.kind === "mc" || !isExpanded) && (
+              <AppText variant="rowTitle" isCentered style={styles.prompt}>
+                {item.prompt}
+              </AppText>
+            )}
+            {table}
+          </HintedScrollView>
+          <View style={styles.spacer} />
+          {tableControls}
+        </>
+      )}
       <View style={isExpanded && styles.shrinkable}>
         <Sheet
           header={header}
@@ -155,18 +140,7 @@ const styles = StyleSheet.create({
   layout: { flex: 1 },
   spacer: { flexGrow: 1 },
   shrinkable: { flexShrink: 1 },
-
   tableContent: { gap: spacing.md, paddingVertical: spacing.sm },
   prompt: { paddingHorizontal: layout.pageMargin },
   header: { flexDirection: "row", alignItems: "center" },
-  answerKey: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    borderRadius: radius.button,
-  },
 });

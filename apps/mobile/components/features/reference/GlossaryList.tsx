@@ -59,5 +59,5 @@ export function GlossaryList(): ReactNode {
 const styles = StyleSheet.create({
   page: { flex: 1 },
   search: { paddingHorizontal: layout.pageMargin, paddingVertical: spacing.xs },
-  list: { paddingHorizontal: layout.pageMargin },
+  list: { flexGrow: 1, paddingHorizontal: layout.pageMargin },
 });

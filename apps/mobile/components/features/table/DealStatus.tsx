@@ -8,7 +8,7 @@ import {
 import { type Diagram, getLearnerSeat, type TrickTally } from "@tenace/content";
 import type { ReactNode } from "react";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
-import { layout } from "@/theme/tokens";
+import { layout, maxFontScale } from "@/theme/tokens";
 import { useTableMetrics } from "./tableMetrics";
 
 /** The contract, the trump suit and the tricks won, from the learner's side. */
@@ -22,11 +22,17 @@ export function DealStatus({ diagram, tally }: { diagram: Diagram; tally: TrickT
   return (
     <ChipGroup isCentered>
       <Chip
+        maxFontSizeMultiplier={maxFontScale.grid}
         tint="purple"
         label={`${formatContract(diagram.contract)} by ${SEAT_NAMES[diagram.declarer]}`}
       />
-      <Chip tint="gold" label={trump ? `Trump ${SUIT_SYMBOLS[trump]}` : "No trump"} />
       <Chip
+        maxFontSizeMultiplier={maxFontScale.grid}
+        tint="gold"
+        label={trump ? `Trump ${SUIT_SYMBOLS[trump]}` : "No trump"}
+      />
+      <Chip
+        maxFontSizeMultiplier={maxFontScale.grid}
         tint="green"
         label={
           isNarrow

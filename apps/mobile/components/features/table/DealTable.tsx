@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useColors } from "@/theme/AppThemeProvider";
-import { radius, spacing } from "@/theme/tokens";
+import { maxFontScale, radius, spacing } from "@/theme/tokens";
 import { Compass, getEdgeSeat, type TableEdge } from "./Compass";
 import { HandPanel } from "./HandPanel";
 import { HandView } from "./HandView";
@@ -77,6 +77,7 @@ export function DealTable({
         >
           <AppText
             variant="detailBold"
+            maxFontSizeMultiplier={maxFontScale.grid}
             color={isToPlay ? colors.onActive : colors.secondaryText}
             isCentered
           >

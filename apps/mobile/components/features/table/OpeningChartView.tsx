@@ -13,6 +13,7 @@ import { toSpokenText } from "@/text/spokenText";
 import { useColors } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
 import { maxFontScale, radius, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 
 const CATEGORY_TINTS: Record<OpeningCategory, TintName> = {
   Pass: "neutral",
@@ -27,6 +28,7 @@ const COLUMN_LABELS = OPENING_CHART.columns.map(
 /** The opening rules as points by shape. With `hand`, its cell is outlined and names its call. */
 export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
   const colors = useColors();
+  const maxScale = useViewport().isNarrow ? maxFontScale.fixed : maxFontScale.grid;
   const handCell = hand && { ...findChartCell(hand), call: formatCall(getOpeningBid(hand).call) };
   return (
     <View style={styles.chart}>
@@ -34,7 +36,7 @@ export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
         <AppText
           variant="detail"
           isSecondary
-          maxFontSizeMultiplier={maxFontScale.grid}
+          maxFontSizeMultiplier={maxScale}
           style={styles.rowLabel}
         >
           Points
@@ -45,7 +47,7 @@ export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
             variant="detail"
             isSecondary
             isCentered
-            maxFontSizeMultiplier={maxFontScale.grid}
+            maxFontSizeMultiplier={maxScale}
             style={styles.columnLabel}
           >
             {columnLabel}
@@ -58,7 +60,7 @@ export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
             aria-hidden
             variant="detail"
             isSecondary
-            maxFontSizeMultiplier={maxFontScale.grid}
+            maxFontSizeMultiplier={maxScale}
             style={styles.rowLabel}
           >
             {row.label}
@@ -83,11 +85,7 @@ export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
                   },
                 ]}
               >
-                <AppText
-                  variant="detailBold"
-                  color={foreground}
-                  maxFontSizeMultiplier={maxFontScale.grid}
-                >
+                <AppText variant="detailBold" color={foreground} maxFontSizeMultiplier={maxScale}>
                   {text}
                 </AppText>
               </View>
