@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useMutationState, useQueryClient } from "@tanstack/react-query";
 import { useServices } from "@/services/services";
 import { BillingError, type BillingErrorCode, type ProductId } from "./billing";
 import { useEntitlementStore } from "./useEntitlement";
@@ -43,11 +43,16 @@ export function useStoreActions(): StoreActions {
   }
 
   const mutation = useMutation({ mutationFn: performAction });
+  // An action stays in progress after the screen that started it has closed.
+  const [pendingKind = null] = useMutationState({
+    filters: { status: "pending" },
+    select: ({ state }) => (state.variables as StoreAction).kind,
+  });
   return {
     runAction(action) {
       if (queryClient.isMutating() === 0) mutation.mutate(action);
     },
-    pendingKind: mutation.isPending ? mutation.variables.kind : null,
+    pendingKind,
     latestKind: mutation.variables?.kind ?? null,
     outcome: mutation.error ? getErrorOutcome(mutation.error) : (mutation.data ?? null),
   };

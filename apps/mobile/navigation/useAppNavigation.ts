@@ -13,6 +13,9 @@ export interface AppNavigation {
   goBack(): void;
 }
 
+/** The router runs a command on the next render, so its screen keeps focus until then. */
+const screensWithQueuedCommand = new WeakSet<object>();
+
 /**
  * Navigation that sends a locked path to the Paywall. Calls from a screen that has lost focus are
  * ignored, so a double tap navigates once.
@@ -23,16 +26,20 @@ export function useAppNavigation(): AppNavigation {
   const { clock } = useServices();
 
   return useMemo(() => {
-    function createCommand(method: "navigate" | "replace" | "dismissTo"): (path: string) => void {
-      return (path) => {
-        const hasPlus = isEntitled(entitlementStore.getState(), clock.getNow());
-        if (navigation.isFocused()) router[method](resolveGatedPath(path, hasPlus));
-      };
+    function getGatedPath(path: string): string {
+      return resolveGatedPath(path, isEntitled(entitlementStore.getState(), clock.getNow()));
+    }
+    function queueCommand(method: "navigate" | "replace" | "dismissTo", path: string): void {
+      if (!navigation.isFocused() || screensWithQueuedCommand.has(navigation)) return;
+      screensWithQueuedCommand.add(navigation);
+      setTimeout(() => screensWithQueuedCommand.delete(navigation), 0);
+      router[method](path);
     }
     return {
-      openPath: createCommand("navigate"),
-      replacePath: createCommand("replace"),
-      returnToPath: createCommand("dismissTo"),
+      openPath: (path) => queueCommand("navigate", getGatedPath(path)),
+      replacePath: (path) => queueCommand("replace", getGatedPath(path)),
+      // The Paywall is never in the history, so the route's own `PlusGate` handles a lapse.
+      returnToPath: (path) => queueCommand("dismissTo", path),
       goBack() {
         if (!navigation.isFocused()) return;
         if (navigation.canGoBack()) navigation.goBack();
