@@ -1,3 +1,6 @@
+// React's development build captures a stack for each element, at Jest's default depth of 100.
+Error.stackTraceLimit = 10;
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );

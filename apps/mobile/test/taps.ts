@@ -1,4 +1,4 @@
-import type { Item } from "@tenace/content";
+import type { Item, Lesson } from "@tenace/content";
 import { chooseAnswer } from "@tenace/dev/sampleProgress";
 import { formatAnswer } from "@tenace/learning-engine";
 import { fireEventAsync, screen } from "@testing-library/react-native";
@@ -9,9 +9,13 @@ import { waitUntilInteractive } from "./device";
 /** A control's spoken label, such as "1 notrump". */
 export type Label = string | RegExp;
 
+const CONTROL_ROLES = ["button", "radio", "switch", "tab"];
+
 /** Throws unless exactly one control with `label` is on the visible screen. */
 export function getControl(label: Label): ReactTestInstance {
-  const controls = screen.getAllByLabelText(label).filter(({ type }) => String(type) !== "Text");
+  const controls = screen
+    .getAllByLabelText(label)
+    .filter(({ props }) => CONTROL_ROLES.includes(props.role));
   const [control] = controls;
   if (!control || controls.length > 1)
     throw new Error(`Expected 1 control with the label ${label}; found ${controls.length}`);
@@ -45,4 +49,10 @@ export async function answerItems(items: readonly Item[], { missCount = 0 } = {}
     await tapControl(getAnswerLabel(item, index >= missCount));
     await tapControl("Next");
   }
+}
+
+export async function tapToLastCoachingCard(deck: Lesson): Promise<void> {
+  const { coachingCards = [] } = deck.loadPack();
+  for (let cardNumber = 1; cardNumber < coachingCards.length; cardNumber++)
+    await tapControl("Next");
 }
