@@ -2,15 +2,15 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
 import type { Services } from "@/services/services";
-import { AppProviders } from "./AppProviders";
+import { type AppProps, AppProviders } from "./AppProviders";
 
 void preventAutoHideAsync();
 
 const routes = require.context("./app");
 
-export function App({ services }: { services: Services }): ReactNode {
+export function App(props: AppProps): ReactNode {
   return (
-    <AppProviders services={services}>
+    <AppProviders {...props}>
       <ExpoRoot context={routes} />
     </AppProviders>
   );

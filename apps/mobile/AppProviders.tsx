@@ -1,3 +1,4 @@
+import { type AppStores, createAppStores } from "./appStores";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -16,11 +17,15 @@ import { SETTINGS_FORMAT } from "@/settings/settingsFormat";
 import { SettingsContext } from "@/settings/useSettings";
 import { createPersistedStore } from "@/storage/persistedStore";
 
-/** Creates the three persisted stores, and renders `children` once they have loaded. */
-function StoreProviders({ children }: { children: ReactNode }): ReactNode {
-  const [progress] = useState(() => createPersistedStore(PROGRESS_FORMAT));
-  const [entitlement] = useState(() => createPersistedStore(ENTITLEMENT_FORMAT));
-  const [settings] = useState(() => createPersistedStore(SETTINGS_FORMAT));
+export interface AppProps {
+  readonly services: Services;
+  /** By default each mount creates its own stores and reads storage again, as a restart does. */
+  readonly stores?: AppStores;
+}
+
+/** Renders `children` once `stores` have loaded. */
+function StoreProviders({ stores, children }: { stores?: AppStores; children: ReactNode }): ReactNode {
+  const [{ progress, entitlement, settings }] = useState(() => stores ?? createAppStores());
   const [namedStores] = useState([
     { name: "progress", store: progress },
     { name: "plan status", store: entitlement },
@@ -39,20 +44,14 @@ function StoreProviders({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function AppProviders({
-  services,
-  children,
-}: {
-  services: Services;
-  children: ReactNode;
-}): ReactNode {
+export function AppProviders({ services, stores, children }: AppProps & { children: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <QueryClientProvider client={queryClient}>
-            <StoreProviders>
+            <StoreProviders stores={stores}>
               <EntitlementSync />
               <ToastProvider>{children}</ToastProvider>
             </StoreProviders>

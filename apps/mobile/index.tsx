@@ -1,3 +1,4 @@
+import { createAppStores } from "./appStores";
 import { registerRootComponent } from "expo";
 import { ENTITLEMENT_FORMAT } from "@/billing/entitlementFormat";
 import { createStoreBilling } from "@/billing/store/createStoreBilling";
@@ -15,4 +16,8 @@ const services: Services = {
   getRandomNumber: Math.random,
 };
 
-registerRootComponent(() => <App services={services} />);
+// A deep link can start a second Android activity, and with it a second root. Roots share the
+// stores, or one would overwrite the other's progress.
+const stores = createAppStores();
+
+registerRootComponent(() => <App services={services} stores={stores} />);

@@ -18,7 +18,7 @@ export interface StorageStatus {
 
 export interface StorageControls {
   readonly status: StoreApi<StorageStatus>;
-  /** Reads the stored document. A failure is reported in `status`, never as a rejection. */
+  /** Reads the stored document once. A failure is reported in `status`, never as a rejection. */
   load(): Promise<void>;
   /** Moves an unreadable document to a backup key, then loads the initial state. */
   archiveDocument(now: Date): Promise<void>;
@@ -68,7 +68,7 @@ export function createPersistedStore<State extends object>(
   );
 
   async function load(): Promise<void> {
-    await state.persist.rehydrate();
+    if (status.getState().loadState !== "ready") await state.persist.rehydrate();
   }
 
   async function archiveDocument(now: Date): Promise<void> {

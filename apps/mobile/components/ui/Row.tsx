@@ -10,6 +10,7 @@ interface RowProps {
   readonly title: string;
   readonly titleColor?: string;
   readonly detail?: string;
+  /** An icon, left out where large text needs the whole of a narrow screen. */
   readonly leading?: ReactNode;
   /** A chip or figure at the end of the row. At large text sizes it moves under the text. */
   readonly status?: ReactNode;
@@ -32,10 +33,10 @@ export function Row({
   trailing,
   children,
 }: RowProps): ReactNode {
-  const { hasLargeText } = useViewport();
+  const { hasLargeText, isNarrow } = useViewport();
   return (
     <View style={styles.row}>
-      {leading}
+      {!(hasLargeText && isNarrow) && leading}
       <View style={styles.text}>
         <AppText variant="rowTitle" color={titleColor}>
           {title}

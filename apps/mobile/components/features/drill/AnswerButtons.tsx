@@ -5,9 +5,9 @@ import type { ReactNode } from "react";
 import { type DimensionValue, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { TouchablePanel } from "@/components/ui/Panel";
-import { useColors } from "@/theme/AppThemeProvider";
+import { useAppTheme } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
-import { layout, radius, spacing } from "@/theme/tokens";
+import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 
 const CALL_TINTS: Record<string, TintName> = {
@@ -19,14 +19,16 @@ const CALL_TINTS: Record<string, TintName> = {
   "1NT": "purple",
 };
 
-/** About how many characters fit across a phone at the default text size. */
-const ROW_CHARACTER_COUNT = 26;
+/** A generous width for one character of a label, at the default text size. */
+const CHARACTER_WIDTH = 11;
 
 /** Options share a row only when every row is full and each label fits on one line. */
-function countColumns(labels: readonly string[], hasLargeText: boolean): number {
-  const columnCount = labels.length % 3 === 0 ? 3 : 2;
-  const labelWidth = Math.max(...labels.map((label) => label.length)) * (hasLargeText ? 2 : 1);
-  return labelWidth * columnCount <= ROW_CHARACTER_COUNT ? columnCount : 1;
+function countColumns(labels: readonly string[], rowWidth: number, fontScale: number): number {
+  const labelWidth = Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH * fontScale;
+  const buttonWidth = labelWidth + 3 * spacing.sm;
+  return (
+    [3, 2].find((count) => labels.length % count === 0 && count * buttonWidth <= rowWidth) ?? 1
+  );
 }
 
 interface AnswerButtonsProps {
@@ -35,10 +37,14 @@ interface AnswerButtonsProps {
 }
 
 export function AnswerButtons({ item, onAnswer }: AnswerButtonsProps): ReactNode {
-  const colors = useColors();
-  const { hasLargeText, isShort } = useViewport();
+  const { colors, fontScale } = useAppTheme();
+  const { columnWidth, isShort } = useViewport();
   const answers: readonly string[] = item.kind === "bid" ? OPENING_CALLS : item.options;
-  const columnCount = countColumns(answers, hasLargeText);
+  const columnCount = countColumns(
+    answers,
+    columnWidth - 2 * layout.pageMargin,
+    Math.min(fontScale, maxFontScale.text),
+  );
   // Leaves room for the gaps; `flexGrow` then fills the row.
   const flexBasis: DimensionValue = `${90 / columnCount}%`;
   const minHeight = isShort ? layout.minTouchSize + spacing.xs : layout.buttonHeight + spacing.xs;

@@ -4,7 +4,6 @@ import {
   getAccuracy,
   listWeakRuleIds,
 } from "@tenace/learning-engine";
-import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useState } from "react";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -13,6 +12,7 @@ import { AppText } from "@/components/ui/AppText";
 import { ChoicePills } from "@/components/ui/ChoicePills";
 import { FigureTiles } from "@/components/ui/FigureTiles";
 import { getRefresherPath } from "@/navigation/paths";
+import { RemovalGuard } from "@/navigation/RemovalGuard";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useProgressStore } from "@/progress/useProgress";
 import { useServices } from "@/services/services";
@@ -44,8 +44,6 @@ export function EndlessScreen(): ReactNode {
       dealHand(settingsStore.getState().endlessFilter, progressStore.getState().ruleTotals),
   });
   const { tally } = drill;
-  // Leaving shows the tally first, once there is one.
-  usePreventRemove(drill.phase !== "finished" && tally.answerCount > 0, finishEarly);
 
   function selectFilter(endlessFilter: EndlessFilter): void {
     if (endlessFilter === settingsStore.getState().endlessFilter) return;
@@ -99,6 +97,8 @@ export function EndlessScreen(): ReactNode {
         nextLabel="Next hand"
         onOpenLesson={(lessonId) => openPath(getRefresherPath(lessonId))}
       />
+      {/* Leaving shows the tally first, once there is one. */}
+      <RemovalGuard isActive={tally.answerCount > 0} onBlock={finishEarly} />
     </Screen>
   );
 }

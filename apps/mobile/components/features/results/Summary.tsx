@@ -1,5 +1,4 @@
 import { type DrillAnswer, type DrillResults, listMisses } from "@tenace/learning-engine";
-import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/layout/Screen";
@@ -8,6 +7,7 @@ import { TouchableRow } from "@/components/ui/Row";
 import { RowSection } from "@/components/ui/Section";
 import { TapGuard } from "@/components/ui/TapGuard";
 import { getRefresherPath } from "@/navigation/paths";
+import { RemovalGuard } from "@/navigation/RemovalGuard";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { spacing } from "@/theme/tokens";
 import { describeItem, describeMiss } from "../drill/answerText";
@@ -37,7 +37,7 @@ export function Summary({
   const { openPath } = useAppNavigation();
   const [openMiss, setOpenMiss] = useState<DrillAnswer | null>(null);
   const closeMiss = (): void => setOpenMiss(null);
-  usePreventRemove(openMiss !== null, closeMiss);
+
   const misses = listMisses(results);
 
   return (
@@ -71,6 +71,7 @@ export function Summary({
           <ScreenFooter>{footer}</ScreenFooter>
         </Screen>
       </TapGuard>
+      <RemovalGuard isActive={openMiss !== null} onBlock={closeMiss} />
       {openMiss && (
         <View style={StyleSheet.absoluteFill}>
           <Screen>

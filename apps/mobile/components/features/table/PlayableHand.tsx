@@ -62,7 +62,7 @@ export function PlayableHand({
     );
   }
 
-  return <CardRows cards={hand} scale="medium" renderCard={renderCard} />;
+  return <CardRows cards={hand} scale="medium" isTappable renderCard={renderCard} />;
 }
 
 const styles = StyleSheet.create({

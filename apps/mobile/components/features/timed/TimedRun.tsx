@@ -1,10 +1,10 @@
 import { recordTimedRun, shuffleTimedItems, TIMED_DURATION_MS } from "@tenace/learning-engine";
-import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { AppText } from "@/components/ui/AppText";
+import { RemovalGuard } from "@/navigation/RemovalGuard";
 import { useProgressStore } from "@/progress/useProgress";
 import { subscribeToAppState } from "@/services/appState";
 import { useServices } from "@/services/services";
@@ -41,7 +41,6 @@ export function TimedRun({ onPlayAgain }: { onPlayAgain: () => void }): ReactNod
     getItem: (answerCount) => items[answerCount],
   });
 
-  usePreventRemove(drill.phase !== "finished", finishEarly);
   const handleBackground = useEffectEvent(finishEarly);
   useEffect(() => subscribeToAppState("background", handleBackground), []);
   const finalTally = drill.phase === "finished" ? drill.tally : null;
@@ -77,6 +76,7 @@ export function TimedRun({ onPlayAgain }: { onPlayAgain: () => void }): ReactNod
         onNext={showNextItem}
         hasBriefFeedback
       />
+      <RemovalGuard isActive onBlock={finishEarly} />
     </Screen>
   );
 }
