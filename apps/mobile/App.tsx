@@ -1,7 +1,6 @@
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import type { ReactNode } from "react";
-import type { Services } from "@/services/services";
 import { type AppProps, AppProviders } from "./AppProviders";
 
 void preventAutoHideAsync();

@@ -1,21 +1,17 @@
-import { type AppStores, createAppStores } from "./appStores";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { EntitlementSync } from "@/billing/EntitlementSync";
-import { ENTITLEMENT_FORMAT } from "@/billing/entitlementFormat";
 import { createQueryClient } from "@/billing/queryClient";
 import { EntitlementContext } from "@/billing/useEntitlement";
 import { LaunchGate } from "@/components/features/launch/LaunchGate";
 import { ToastProvider } from "@/components/ui/Toast";
-import { PROGRESS_FORMAT } from "@/progress/progressFormat";
 import { ProgressContext } from "@/progress/useProgress";
 import { type Services, ServicesContext } from "@/services/services";
 import { SettingsTheme } from "@/settings/SettingsTheme";
-import { SETTINGS_FORMAT } from "@/settings/settingsFormat";
 import { SettingsContext } from "@/settings/useSettings";
-import { createPersistedStore } from "@/storage/persistedStore";
+import { type AppStores, createAppStores } from "./appStores";
 
 export interface AppProps {
   readonly services: Services;
@@ -24,7 +20,13 @@ export interface AppProps {
 }
 
 /** Renders `children` once `stores` have loaded. */
-function StoreProviders({ stores, children }: { stores?: AppStores; children: ReactNode }): ReactNode {
+function StoreProviders({
+  stores,
+  children,
+}: {
+  stores?: AppStores;
+  children: ReactNode;
+}): ReactNode {
   const [{ progress, entitlement, settings }] = useState(() => stores ?? createAppStores());
   const [namedStores] = useState([
     { name: "progress", store: progress },
@@ -44,7 +46,11 @@ function StoreProviders({ stores, children }: { stores?: AppStores; children: Re
   );
 }
 
-export function AppProviders({ services, stores, children }: AppProps & { children: ReactNode }): ReactNode {
+export function AppProviders({
+  services,
+  stores,
+  children,
+}: AppProps & { children: ReactNode }): ReactNode {
   const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>

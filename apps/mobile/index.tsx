@@ -1,4 +1,3 @@
-import { createAppStores } from "./appStores";
 import { registerRootComponent } from "expo";
 import { ENTITLEMENT_FORMAT } from "@/billing/entitlementFormat";
 import { createStoreBilling } from "@/billing/store/createStoreBilling";
@@ -6,6 +5,7 @@ import { systemClock } from "@/services/clock";
 import type { Services } from "@/services/services";
 import { readDocument } from "@/storage/storedDocument";
 import { App } from "./App";
+import { createAppStores } from "./appStores";
 
 const services: Services = {
   billing: createStoreBilling({
