@@ -3,7 +3,7 @@ import { CATALOG_ITEMS, getElement } from "@tenace/content/test/catalogItems";
 import { chooseAnswer } from "@tenace/dev/sampleProgress";
 import { createHandItem } from "@tenace/learning-engine";
 import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 import {
   FIRST_DECK,
   FIRST_DECK_PATH,
@@ -25,6 +25,12 @@ import {
 } from "./taps";
 
 const SPADE_OPENING = createHandItem("S:AKJ52 H:K4 D:Q73 C:T62");
+
+function getLatestAnnouncement(): string | undefined {
+  const method =
+    Platform.OS === "ios" ? "announceForAccessibilityWithOptions" : "announceForAccessibility";
+  return jest.mocked(AccessibilityInfo[method]).mock.lastCall?.[0];
+}
 
 describe("feedback", () => {
   test("gives the reason for the wrong option that was chosen", async () => {
@@ -150,9 +156,7 @@ describe("a screen reader", () => {
   test("hears the question", async () => {
     await renderDueItem(SPADE_OPENING);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      "What is your opening bid?",
-    );
+    expect(getLatestAnnouncement()).toBe("What is your opening bid?");
   });
 
   test.each([
@@ -163,6 +167,6 @@ describe("a screen reader", () => {
 
     await tapControl(label);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(announcement);
+    expect(getLatestAnnouncement()).toBe(announcement);
   });
 });

@@ -1,3 +1,4 @@
+// About 2,400 renders, whose text and cards do not depend on the platform, so one preset runs them.
 import { type Card, parseHand, SEATS } from "@tenace/bridge-engine";
 import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
 import {
