@@ -45,6 +45,9 @@ export type TextVariant = keyof typeof textVariants;
 /** Limits on the system text size, for text inside a drawing, a fixed grid or a pinned button. */
 export const maxFontScale = { fixed: 1, grid: 1.3, button: 1.5, text: 2 } as const;
 
+/** Headings stop growing here, so that a long word still fits a narrow screen. */
+export const MAX_SCALED_FONT_SIZE = 40;
+
 export const motion = {
   fadeMs: 220,
   pressMs: 100,

@@ -56,6 +56,11 @@ const styles = StyleSheet.create({
   bar: { minHeight: layout.minTouchSize, flexDirection: "row", alignItems: "center" },
   start: { width: SIDE_WIDTH, alignItems: "flex-start", paddingLeft: spacing.xs },
   title: { flex: 1 },
-  end: { minWidth: SIDE_WIDTH, alignItems: "flex-end", paddingRight: layout.pageMargin },
+  end: {
+    minWidth: SIDE_WIDTH,
+    alignItems: "flex-end",
+    paddingLeft: spacing.xs,
+    paddingRight: layout.pageMargin,
+  },
   meter: { paddingHorizontal: layout.pageMargin, paddingVertical: spacing.xs },
 });

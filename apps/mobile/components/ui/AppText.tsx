@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 import { toSpokenText } from "@/text/spokenText";
 import { useAppTheme } from "@/theme/AppThemeProvider";
 import { getTextStyle } from "@/theme/textStyles";
-import { maxFontScale, type TextVariant, textVariants } from "@/theme/tokens";
+import { MAX_SCALED_FONT_SIZE, maxFontScale, type TextVariant, textVariants } from "@/theme/tokens";
 import { renderSymbols } from "./renderSymbols";
 
 export interface AppTextProps extends TextProps {
@@ -34,9 +34,12 @@ export function AppText({
   const theme = useAppTheme();
   const isString = typeof children === "string";
   const spokenText = isString ? toSpokenText(children) : undefined;
-  const scale = fixedSize
-    ? fixedSize / textVariants[variant].fontSize
-    : Math.min(theme.fontScale, maxFontSizeMultiplier ?? maxFontScale.text);
+  const { fontSize } = textVariants[variant];
+  const maxScale = Math.min(
+    maxFontSizeMultiplier ?? maxFontScale.text,
+    MAX_SCALED_FONT_SIZE / fontSize,
+  );
+  const scale = fixedSize ? fixedSize / fontSize : Math.min(theme.fontScale, maxScale);
   const themeColor = isSecondary ? theme.colors.secondaryText : theme.colors.text;
   return (
     <Text

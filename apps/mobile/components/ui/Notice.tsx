@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
-import { radius, spacing } from "@/theme/tokens";
+import { maxFontScale, radius, spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import type { IconAppearance } from "./TintedIcon";
@@ -23,7 +23,12 @@ export function Notice({
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: background }]}>
       <Icon name={icon} color={foreground} />
-      <AppText variant="row" color={foreground} style={styles.message}>
+      <AppText
+        variant="row"
+        color={foreground}
+        maxFontSizeMultiplier={maxFontScale.grid}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {children}
