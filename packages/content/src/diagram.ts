@@ -20,14 +20,23 @@ export interface TrickTally {
   readonly defenderTrickCount: number;
 }
 
+/** A table reads its diagram many times in one render, so each deal is parsed once. */
+const startingPositions = new WeakMap<Diagram, Position>();
+
+function createStartingPosition(diagram: Diagram): Position {
+  const hands = mapSeats((seat) => parsePartialHand(diagram.deal[seat]));
+  const leader = diagram.leader ?? getOpeningLeader(diagram.declarer);
+  return createPosition(hands, getTrumpSuit(diagram.contract), leader);
+}
+
 /** Returns the position after `cards`, which default to the diagram's `playedCards`. */
 export function getDiagramPosition(
   diagram: Diagram,
   cards: readonly Card[] = diagram.playedCards,
 ): Position {
-  const hands = mapSeats((seat) => parsePartialHand(diagram.deal[seat]));
-  const leader = diagram.leader ?? getOpeningLeader(diagram.declarer);
-  return playCards(createPosition(hands, getTrumpSuit(diagram.contract), leader), cards);
+  const startingPosition = startingPositions.get(diagram) ?? createStartingPosition(diagram);
+  startingPositions.set(diagram, startingPosition);
+  return playCards(startingPosition, cards);
 }
 
 /**

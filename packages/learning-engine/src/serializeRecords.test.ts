@@ -1,7 +1,7 @@
 import fc from "fast-check";
-import { MAX_CHUNK_LENGTH, serializeRecords } from "./serializeRecords";
+import { CHUNK_LENGTH, serializeRecords } from "./serializeRecords";
 
-const RECORD_COUNT = 3.5 * MAX_CHUNK_LENGTH;
+const RECORD_COUNT = 3.5 * CHUNK_LENGTH;
 
 function createRecords(): { id: number }[] {
   return Array.from({ length: RECORD_COUNT }, (_, id) => ({ id }));
@@ -28,11 +28,11 @@ test("equals JSON.stringify after any sequence of insertions and removals", () =
   );
 });
 
-test.each([0, 1, MAX_CHUNK_LENGTH])("a removal at index %i serializes one chunk again", (index) => {
+test.each([0, 1, CHUNK_LENGTH])("a removal at index %i serializes one chunk again", (index) => {
   const records = createRecords();
   serializeRecords(records, listFields);
   records.splice(index, 1);
   const listFieldsSpy = jest.fn(listFields);
   serializeRecords(records, listFieldsSpy);
-  expect(listFieldsSpy).toHaveBeenCalledTimes(MAX_CHUNK_LENGTH - 1);
+  expect(listFieldsSpy).toHaveBeenCalledTimes(CHUNK_LENGTH - 1);
 });

@@ -4,7 +4,9 @@ interface Chunk {
   readonly json: string;
 }
 
-export const MAX_CHUNK_LENGTH = 100;
+export const CHUNK_LENGTH = 64;
+/** Shorter runs are not cached, or appending one record at a time would fragment a list. */
+const MIN_CHUNK_LENGTH = CHUNK_LENGTH / 2;
 
 /**
  * Records are immutable, so their JSON is cached by identity. An answer then costs the
@@ -13,27 +15,29 @@ export const MAX_CHUNK_LENGTH = 100;
  */
 const chunksByFirstRecord = new WeakMap<object, Chunk>();
 
-/** Returns the cached chunk that `records` starts with. */
-function findChunk(records: readonly object[]): Chunk | undefined {
-  const chunk = chunksByFirstRecord.get(records[0] as object);
+/** Returns the cached chunk that `records` has at `startIndex`. */
+function findChunk(records: readonly object[], startIndex: number): Chunk | undefined {
+  const chunk = chunksByFirstRecord.get(records[startIndex] as object);
   const cachedRecords = chunk?.records ?? [];
-  for (let index = 0; index < cachedRecords.length; index++) {
-    if (cachedRecords[index] !== records[index]) return undefined;
+  for (let index = cachedRecords.length - 1; index > 0; index--) {
+    if (cachedRecords[index] !== records[startIndex + index]) return undefined;
   }
   return chunk;
 }
 
-/** Serializes and caches `candidates`, up to the start of the next cached chunk. */
+/** Ends at a nearby cached chunk where there is one, so that a change does not spread past it. */
 function createChunk<Value extends object>(
-  candidates: readonly Value[],
+  allRecords: readonly Value[],
+  startIndex: number,
   listFields: (record: Value) => unknown[],
 ): Chunk {
-  const endIndex = candidates.findIndex(
-    (record, index) => index > 0 && chunksByFirstRecord.has(record),
+  const candidates = allRecords.slice(startIndex, startIndex + 2 * CHUNK_LENGTH);
+  const boundaryIndex = candidates.findIndex(
+    (record, index) => index >= MIN_CHUNK_LENGTH && chunksByFirstRecord.has(record),
   );
-  const records = endIndex === -1 ? candidates : candidates.slice(0, endIndex);
+  const records = candidates.slice(0, boundaryIndex === -1 ? CHUNK_LENGTH : boundaryIndex);
   const chunk = { records, json: JSON.stringify(records.map(listFields)).slice(1, -1) };
-  chunksByFirstRecord.set(records[0] as object, chunk);
+  if (records.length >= MIN_CHUNK_LENGTH) chunksByFirstRecord.set(records[0] as object, chunk);
   return chunk;
 }
 
@@ -45,8 +49,7 @@ export function serializeRecords<Value extends object>(
   let json = "";
   let startIndex = 0;
   while (startIndex < records.length) {
-    const candidates = records.slice(startIndex, startIndex + MAX_CHUNK_LENGTH);
-    const chunk = findChunk(candidates) ?? createChunk(candidates, listFields);
+    const chunk = findChunk(records, startIndex) ?? createChunk(records, startIndex, listFields);
     json += startIndex === 0 ? chunk.json : `,${chunk.json}`;
     startIndex += chunk.records.length;
   }
