@@ -52,5 +52,5 @@ export const motion = {
   fadeMs: 220,
   pressMs: 100,
   pressScale: 0.97,
-  spring: { damping: 22, stiffness: 260, mass: 1 },
+  spring: { damping: 22, stiffness: 260, mass: 1, energyThreshold: 1e-5 },
 } as const;

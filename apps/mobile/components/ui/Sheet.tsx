@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -17,14 +17,20 @@ interface SheetProps {
   readonly onSwipeUp?: () => void;
 }
 
-const ENTRANCE_OFFSET = 80;
+const ENTRANCE_OFFSET = 240;
 const DRAG_START_DISTANCE = 8;
 const SWIPE_DISTANCE = 48;
 const SHEET_SPRING = { ...motion.spring, overshootClamping: true };
 
+function useSurfaceStyle(): StyleProp<ViewStyle> {
+  const { surface, border } = useColors();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  return [styles.sheet, { backgroundColor: surface, borderColor: border, paddingBottom }];
+}
+
 export function Sheet({ header, children, footer, onSwipeDown, onSwipeUp }: SheetProps): ReactNode {
   const colors = useColors();
-  const insets = useSafeAreaInsets();
+  const surfaceStyle = useSurfaceStyle();
   const offset = useSharedValue(ENTRANCE_OFFSET);
   useEffect(() => {
     offset.value = withSpring(0, SHEET_SPRING);
@@ -45,17 +51,7 @@ export function Sheet({ header, children, footer, onSwipeDown, onSwipeUp }: Shee
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
 
   return (
-    <Animated.View
-      style={[
-        styles.sheet,
-        {
-          backgroundColor: colors.surface,
-          borderColor: colors.border,
-          paddingBottom: Math.max(insets.bottom, spacing.md),
-        },
-        animatedStyle,
-      ]}
-    >
+    <Animated.View style={[surfaceStyle, animatedStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
           <View style={[styles.handle, { backgroundColor: colors.strongBorder }]} />
@@ -68,7 +64,19 @@ export function Sheet({ header, children, footer, onSwipeDown, onSwipeUp }: Shee
   );
 }
 
+/** The top of a sheet that is about to rise. It covers its parent, and so blocks taps on it. */
+export function SheetEdge({ children }: { children: ReactNode }): ReactNode {
+  const surfaceStyle = useSurfaceStyle();
+  return (
+    <View collapsable={false} style={styles.overlay}>
+      <View style={[styles.edge, surfaceStyle]}>{children}</View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  overlay: { position: "absolute", inset: 0, justifyContent: "flex-end" },
+  edge: { paddingHorizontal: layout.pageMargin, paddingTop: spacing.lg },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,

@@ -1,8 +1,5 @@
 import { setImmediate } from "node:timers/promises";
-import { ENTITLEMENT_FORMAT } from "@/billing/entitlementFormat";
-import { PROGRESS_FORMAT } from "@/progress/progressFormat";
-import { SETTINGS_FORMAT } from "@/settings/settingsFormat";
-import { createPersistedStore } from "@/storage/persistedStore";
+import { createAppStores } from "@/appStores";
 
 export type AppStores = Awaited<ReturnType<typeof launchStores>>;
 
@@ -13,11 +10,7 @@ export function flushStorageCalls(): Promise<void> {
 
 /** Creates and loads the three stores, as a launch does. Does not wait for a read that hangs. */
 export async function launchStores() {
-  const stores = {
-    progress: createPersistedStore(PROGRESS_FORMAT),
-    entitlement: createPersistedStore(ENTITLEMENT_FORMAT),
-    settings: createPersistedStore(SETTINGS_FORMAT),
-  };
+  const stores = createAppStores();
   for (const store of Object.values(stores)) void store.load();
   await flushStorageCalls();
   return stores;

@@ -1,10 +1,12 @@
 import type { ActiveDrill } from "@tenace/learning-engine";
-import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { memo, type ReactNode, useDeferredValue } from "react";
+import { StyleSheet, View } from "react-native";
+import { SheetEdge } from "@/components/ui/Sheet";
 import { TapGuard } from "@/components/ui/TapGuard";
 import { BriefFeedback } from "./BriefFeedback";
 import { FeedbackView } from "./FeedbackView";
 import { QuestionView } from "./QuestionView";
+import { VerdictTitle } from "./Verdict";
 
 interface DrillPlayerProps {
   readonly drill: ActiveDrill;
@@ -15,8 +17,7 @@ interface DrillPlayerProps {
   readonly hasBriefFeedback?: boolean;
 }
 
-/** Shows the current item of any mode, before and after its answer. */
-export function DrillPlayer({
+const ItemView = memo(function ItemView({
   drill,
   onAnswer,
   onNext,
@@ -24,10 +25,9 @@ export function DrillPlayer({
   onOpenLesson,
   hasBriefFeedback = false,
 }: DrillPlayerProps): ReactNode {
-  const { item } = drill;
   const answer = drill.phase === "feedback" ? drill.answer : null;
   return (
-    <TapGuard key={item.id} contentKey={drill.phase} style={styles.player}>
+    <TapGuard contentKey={drill.phase} style={styles.player}>
       {answer && !hasBriefFeedback ? (
         <FeedbackView
           answer={answer}
@@ -36,11 +36,32 @@ export function DrillPlayer({
           onOpenLesson={onOpenLesson}
         />
       ) : (
-        <QuestionView item={item} onAnswer={onAnswer} />
+        <QuestionView item={drill.item} onAnswer={onAnswer} />
       )}
       {answer && hasBriefFeedback && <BriefFeedback answer={answer} onNext={onNext} />}
     </TapGuard>
   );
+});
+
+/** The full feedback takes several frames to render, so the verdict appears ahead of it. */
+function ItemPlayer(props: DrillPlayerProps): ReactNode {
+  const { drill } = props;
+  const deferredProps = useDeferredValue(props);
+  return (
+    <View style={styles.player}>
+      <ItemView {...deferredProps} />
+      {drill.phase === "feedback" && deferredProps.drill.phase === "question" && (
+        <SheetEdge>
+          <VerdictTitle isCorrect={drill.answer.grade.isCorrect} />
+        </SheetEdge>
+      )}
+    </View>
+  );
+}
+
+/** Shows the current item of any mode, before and after its answer. */
+export function DrillPlayer(props: DrillPlayerProps): ReactNode {
+  return <ItemPlayer key={props.drill.item.id} {...props} />;
 }
 
 const styles = StyleSheet.create({ player: { flex: 1 } });

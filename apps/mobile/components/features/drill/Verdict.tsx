@@ -7,41 +7,52 @@ import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, spacing } from "@/theme/tokens";
 
+const CORRECT = { title: "Correct", icon: "checkmark-circle", tint: "green" } as const;
+const INCORRECT = { title: "Incorrect", icon: "close-circle", tint: "red" } as const;
+const ICON_SIZE = 42;
+
+export function VerdictTitle({ isCorrect }: { isCorrect: boolean }): ReactNode {
+  const { title, tint } = isCorrect ? CORRECT : INCORRECT;
+  const color = useColors().tints[tint].foreground;
+  return (
+    <AppText
+      role="heading"
+      variant="heading"
+      color={color}
+      maxFontSizeMultiplier={maxFontScale.grid}
+      style={styles.text}
+    >
+      {title}
+    </AppText>
+  );
+}
+
 /** "Correct" or "Incorrect" with a line of detail, which screen readers announce. */
 export function Verdict({ isCorrect, detail }: { isCorrect: boolean; detail: string }): ReactNode {
-  const color = useColors().tints[isCorrect ? "green" : "red"].foreground;
-  const title = isCorrect ? "Correct" : "Incorrect";
+  const { title, icon, tint } = isCorrect ? CORRECT : INCORRECT;
+  const color = useColors().tints[tint].foreground;
   useAnnouncement(`${title}. ${detail}`);
   return (
     <View style={styles.verdict}>
-      <View>
+      <View style={styles.icon}>
         {isCorrect && <Celebration size="small" />}
-        <Icon name={isCorrect ? "checkmark-circle" : "close-circle"} size={42} color={color} />
+        <Icon name={icon} size={ICON_SIZE} color={color} />
       </View>
-      <View style={styles.text}>
-        <AppText
-          role="heading"
-          variant="heading"
-          color={color}
-          maxFontSizeMultiplier={maxFontScale.grid}
-        >
-          {title}
-        </AppText>
-        <AppText variant="detail" isSecondary maxFontSizeMultiplier={maxFontScale.grid}>
-          {detail}
-        </AppText>
-      </View>
+      <VerdictTitle isCorrect={isCorrect} />
+      <AppText
+        variant="detail"
+        isSecondary
+        maxFontSizeMultiplier={maxFontScale.grid}
+        style={styles.text}
+      >
+        {detail}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  verdict: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.sm,
-  },
-  text: { flex: 1 },
+  verdict: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
+  icon: { position: "absolute", left: 0 },
+  text: { marginLeft: ICON_SIZE + spacing.sm },
 });
