@@ -1,6 +1,6 @@
-import { getLegalCards, OPENING_CALLS } from "@tenace/bridge-engine";
 import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
-import { getDiagramPosition, type Item, listRoomLessons, listRooms } from "@tenace/content";
+import { type Item, listRoomLessons, listRooms } from "@tenace/content";
+import { listAnswers } from "@tenace/content/test/answers";
 import {
   completeLesson,
   createAttempt,
@@ -13,12 +13,6 @@ import {
   recordTimedRun,
 } from "@tenace/learning-engine";
 import dayjs from "dayjs";
-
-/** Returns every answer that a learner can give to `item`. */
-export function listAnswers(item: Item): readonly string[] {
-  if (item.kind === "mc") return item.options;
-  return item.kind === "bid" ? OPENING_CALLS : getLegalCards(getDiagramPosition(item.diagram));
-}
 
 function findWrongAnswer(item: Item): string {
   return listAnswers(item).find((answer) => !gradeAnswer(item, answer).isCorrect) as string;

@@ -1,6 +1,5 @@
-import { getLegalCards, getSeatToPlay } from "@tenace/bridge-engine";
 import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
-import { getDiagramPosition, type Item, type PlayItem } from "@tenace/content";
+import type { Item } from "@tenace/content";
 import { getTopicQuiz } from "@tenace/content/test/catalogItems";
 import { createHandDealer, shuffleTimedItems } from "@tenace/learning-engine";
 
@@ -36,10 +35,4 @@ export function findMaximum<Value>(
   if (maxScore <= 0)
     throw new Error(`Expected a positive score from ${getScore}; received ${maxScore}`);
   return values[scores.indexOf(maxScore)] as Value;
-}
-
-export function listIllegalCards({ diagram }: PlayItem): string[] {
-  const position = getDiagramPosition(diagram);
-  const legalCards = getLegalCards(position);
-  return position.hands[getSeatToPlay(position)].filter((card) => !legalCards.includes(card));
 }

@@ -3,7 +3,7 @@ import { useServices } from "@/services/services";
 import { BillingError, type BillingErrorCode, type ProductId } from "./billing";
 import { useEntitlementStore } from "./useEntitlement";
 
-export type StoreAction =
+type StoreAction =
   | { readonly kind: "purchase"; readonly productId: ProductId }
   | { readonly kind: "restore" }
   | { readonly kind: "manage" };

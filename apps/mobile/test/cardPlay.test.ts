@@ -102,11 +102,11 @@ describe("after the answer", () => {
   });
 
   test.each([
-    { side: "declarer", rightOutcome: /^\d+ tricks, made$/, wrongOutcome: /, down \w+$/ },
-    { side: "a defender", rightOutcome: /, you beat it$/, wrongOutcome: /, they make it$/ },
+    { side: "declarer", correctOutcome: /^\d+ tricks, made$/, wrongOutcome: /, down \w+$/ },
+    { side: "a defender", correctOutcome: /, you beat it$/, wrongOutcome: /, they make it$/ },
   ])(
     "the outcomes of both cards are worded for $side",
-    async ({ side, rightOutcome, wrongOutcome }) => {
+    async ({ side, correctOutcome, wrongOutcome }) => {
       const item = getMatch(
         PLAY_ITEMS,
         (candidate) =>
@@ -116,7 +116,7 @@ describe("after the answer", () => {
 
       await tapWrongAnswer(item);
 
-      expect(screen.getByText(rightOutcome)).toBeOnTheScreen();
+      expect(screen.getByText(correctOutcome)).toBeOnTheScreen();
       expect(screen.getByText(wrongOutcome)).toBeOnTheScreen();
     },
   );

@@ -6,7 +6,7 @@ import {
   type Illustration,
   type Item,
   QUIZZES,
-  removeInlineMarkup,
+  removeMarkup,
 } from "@tenace/content";
 import { createDevServices } from "@tenace/dev/devServices";
 import { chooseAnswer } from "@tenace/dev/sampleProgress";
@@ -64,9 +64,8 @@ function listTableProblems(illustration: Illustration): string[] {
 function listTextProblems(expectedMarkdown: string): string[] {
   const text = getRenderedText(screen.toJSON());
   const unbrokenText = text.replace(/\s+/g, " ");
-  const missingLines = removeInlineMarkup(expectedMarkdown)
+  const missingLines = removeMarkup(expectedMarkdown)
     .split("\n")
-    .map((line) => line.replace(/^[#>-] /, ""))
     .filter((line) => !unbrokenText.includes(line));
   return [
     ...missingLines.map((line) => `omits "${line}"`),

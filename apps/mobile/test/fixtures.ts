@@ -2,8 +2,6 @@
 import {
   describeCard,
   getHandProfile,
-  getLegalCards,
-  getSeatToPlay,
   getSuit,
   type HandProfile,
   parseHand,
@@ -12,13 +10,12 @@ import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
 import {
   type BidItem,
   findItemQuiz,
-  getDiagramPosition,
   type Item,
   type Lesson,
   listLinkedTermIds,
   listRoomLessons,
-  type PlayItem,
 } from "@tenace/content";
+import { listIllegalCards } from "@tenace/content/test/answers";
 import {
   CATALOG_ITEMS,
   getElement,
@@ -50,9 +47,9 @@ export const GLOSSARY_LINK_ITEM = getMatch(
 /** A play item in which the learner must follow to a club, and holds other suits too. */
 export const FOLLOW_SUIT_ITEM = getMatch(
   PLAY_ITEMS,
-  (item) => getSuit(item.answer) === "C" && listIllegalCardLabels(item).length > 0,
+  (item) => getSuit(item.answer) === "C" && listIllegalCards(item).length > 0,
 );
-export const ILLEGAL_CARD_LABEL = getElement(listIllegalCardLabels(FOLLOW_SUIT_ITEM), 0);
+export const ILLEGAL_CARD_LABEL = describeCard(getElement(listIllegalCards(FOLLOW_SUIT_ITEM), 0));
 
 /** Returns the first of `values` that satisfies `isMatch`, and throws when there is none. */
 export function getMatch<Value>(
@@ -82,14 +79,6 @@ export function getLessonLabel(lesson: Lesson, spokenStatus = ""): RegExp {
   const title = toSpokenText(lesson.loadPack().title).replace(/[?.()+]/g, "\\$&");
   const kind = lesson.kind === "quiz" ? "Quiz" : "Coaching cards";
   return new RegExp(`^${title}, ${kind}.*${spokenStatus}$`);
-}
-
-function listIllegalCardLabels({ diagram }: PlayItem): string[] {
-  const position = getDiagramPosition(diagram);
-  const legalCards = getLegalCards(position);
-  return position.hands[getSeatToPlay(position)]
-    .filter((card) => !legalCards.includes(card))
-    .map(describeCard);
 }
 
 /** Returns the items that the first Timed run after `renderApp` asks. */

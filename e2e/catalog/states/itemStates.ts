@@ -7,15 +7,10 @@ import {
   type PlayItem,
   type RoomId,
 } from "@tenace/content";
+import { listAnswers, listIllegalCards } from "@tenace/content/test/answers";
 import { CATALOG_ITEMS, getElement, PLAY_ITEMS } from "@tenace/content/test/catalogItems";
-import { listAnswers } from "@tenace/dev/sampleProgress";
 import { createHandItem, gradeAnswer } from "@tenace/learning-engine";
-import {
-  COMPLETE_TRICK_PATTERN,
-  findMaximum,
-  getItemUrl,
-  listIllegalCards,
-} from "../../support/sampleContent";
+import { COMPLETE_TRICK_PATTERN, findMaximum, getItemUrl } from "../../support/sampleContent";
 import { ILLUSTRATION_SIZES } from "../illustrationSizes";
 import { answerCorrectly, answerIncorrectly, type ScreenState } from "../screenState";
 

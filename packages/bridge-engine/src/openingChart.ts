@@ -4,7 +4,7 @@ import { applyOpeningRules, MAX_OPENING_POINTS, type OpeningCall } from "./openi
 
 export type OpeningCategory = "Pass" | "Minor" | "Major" | "1NT";
 
-export const OPENING_CATEGORIES: Record<OpeningCall, OpeningCategory> = {
+const OPENING_CATEGORIES: Record<OpeningCall, OpeningCategory> = {
   Pass: "Pass",
   "1C": "Minor",
   "1D": "Minor",

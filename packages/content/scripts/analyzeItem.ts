@@ -16,7 +16,7 @@ interface DiagramSolution {
 }
 
 /** Solves the position after `cards`. Counts are declarer's total for the whole deal. */
-export function solveDiagram(diagram: Diagram, cards: readonly Card[]): DiagramSolution {
+function solveDiagram(diagram: Diagram, cards: readonly Card[]): DiagramSolution {
   const position = getDiagramPosition(diagram, cards);
   const { declarerTrickCount, defenderTrickCount } = getTrickTally(diagram, position);
   if (getLegalCards(position).length === 0)

@@ -8,7 +8,7 @@ import { upsertRecord } from "./records";
 import { applyReviewChange, getReviewChange } from "./reviewSchedule";
 import { addToTally } from "./tally";
 
-export const MAX_ATTEMPT_COUNT = 500;
+const MAX_ATTEMPT_COUNT = 500;
 
 export function createAttempt(
   item: Item,

@@ -80,9 +80,9 @@ function listLeastRecentItemIds(progress: Progress, hasPlus: boolean): string[] 
 export function buildDailySession(progress: Progress, today: Day, hasPlus: boolean): DailySession {
   const { dueEntries } = getReviewQueue(progress, today, hasPlus);
   const dueKeys = dueEntries.slice(0, DAILY_ITEM_COUNT).map(({ itemKey }) => itemKey);
-  const vacancyCount = DAILY_ITEM_COUNT - dueKeys.length;
+  const remainingCount = DAILY_ITEM_COUNT - dueKeys.length;
   const unseenKeys =
-    vacancyCount > 0 ? listUnseenItemIds(progress, hasPlus).slice(0, vacancyCount) : [];
+    remainingCount > 0 ? listUnseenItemIds(progress, hasPlus).slice(0, remainingCount) : [];
   const itemKeys = [...dueKeys, ...unseenKeys];
   return {
     itemKeys: itemKeys.length > 0 ? itemKeys : listLeastRecentItemIds(progress, hasPlus),

@@ -1,5 +1,5 @@
-import { getLegalCards, OPENING_CALLS } from "@tenace/bridge-engine";
-import { getDiagramPosition, type Item } from "@tenace/content";
+import { OPENING_CALLS } from "@tenace/bridge-engine";
+import { listAnswers } from "@tenace/content/test/answers";
 import {
   createBidItem,
   createChoiceItem,
@@ -80,14 +80,9 @@ test.each([
   expect(() => gradeAnswer(item, chosen)).toThrow(chosen);
 });
 
-function listPossibleAnswers(item: Item): readonly string[] {
-  if (item.kind === "mc") return item.options;
-  return item.kind === "bid" ? OPENING_CALLS : getLegalCards(getDiagramPosition(item.diagram));
-}
-
 test("every wrong answer in the catalog has a reason besides the item's explanation", () => {
   const unexplainedItems = CATALOG_ITEMS.filter((item) =>
-    listPossibleAnswers(item)
+    listAnswers(item)
       .map((chosen) => gradeAnswer(item, chosen))
       .some((grade) => !grade.isCorrect && grade.explanation === item.explanation),
   );

@@ -14,25 +14,35 @@ import { DRILL_MODES, type Progress, type ReviewEntry } from "./progress";
 import { compareTimestamps } from "./records";
 import { REVIEW_INTERVAL_DAYS } from "./reviewSchedule";
 
-const text = z.string();
-const flag = z.boolean();
-const count = z.int().min(0);
-const day = z.iso.date();
-const timestamp = z.iso.datetime();
-const stage = count.lt(REVIEW_INTERVAL_DAYS.length);
+const textSchema = z.string();
+const flagSchema = z.boolean();
+const countSchema = z.int().min(0);
+const daySchema = z.iso.date();
+const timestampSchema = z.iso.datetime();
+const stageSchema = countSchema.lt(REVIEW_INTERVAL_DAYS.length);
 
 const storedProgressSchema = z.object({
   attempts: z.array(
-    z.tuple([text, text.nullable(), text.nullable(), text, flag, timestamp, z.enum(DRILL_MODES)]),
+    z.tuple([
+      textSchema,
+      textSchema.nullable(),
+      textSchema.nullable(),
+      textSchema,
+      flagSchema,
+      timestampSchema,
+      z.enum(DRILL_MODES),
+    ]),
   ),
-  reviewEntries: z.array(z.tuple([text, stage, day, flag, timestamp, timestamp])),
-  lessons: z.array(z.tuple([text, count, flag, timestamp])),
-  itemTotals: z.array(z.tuple([text, count, count, timestamp])),
-  ruleTotals: z.array(z.tuple([z.enum(OPENING_RULE_IDS), count, count])),
-  dayTotals: z.array(z.tuple([day, count, count, flag])),
-  streak: z.object({ current: count, longest: count, lastDay: day.nullable() }),
+  reviewEntries: z.array(
+    z.tuple([textSchema, stageSchema, daySchema, flagSchema, timestampSchema, timestampSchema]),
+  ),
+  lessons: z.array(z.tuple([textSchema, countSchema, flagSchema, timestampSchema])),
+  itemTotals: z.array(z.tuple([textSchema, countSchema, countSchema, timestampSchema])),
+  ruleTotals: z.array(z.tuple([z.enum(OPENING_RULE_IDS), countSchema, countSchema])),
+  dayTotals: z.array(z.tuple([daySchema, countSchema, countSchema, flagSchema])),
+  streak: z.object({ current: countSchema, longest: countSchema, lastDay: daySchema.nullable() }),
   timedBest: z
-    .object({ score: count, accuracy: z.number().min(0).max(1), at: timestamp })
+    .object({ score: countSchema, accuracy: z.number().min(0).max(1), at: timestampSchema })
     .nullable(),
 });
 

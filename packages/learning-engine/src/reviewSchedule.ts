@@ -6,7 +6,7 @@ import type { Attempt, Progress, ReviewEntry } from "./progress";
 /** Indexed by stage. */
 export const REVIEW_INTERVAL_DAYS = [1, 1, 3, 7, 14, 30] as const;
 
-export const MAX_GENERATED_REVIEW_COUNT = 5000;
+const MAX_GENERATED_REVIEW_COUNT = 5000;
 
 export type ReviewChange =
   | { readonly kind: "unchanged" }

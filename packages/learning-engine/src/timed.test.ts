@@ -2,7 +2,7 @@ import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
 import { findItemQuiz, isOpeningLead } from "@tenace/content";
 import { createProgress, createTimestamp, TODAY, YESTERDAY } from "../test/builders";
 import { EMPTY_PROGRESS } from "./progress";
-import { isNewTimedBest, recordTimedRun, shuffleTimedItems, TIMED_DURATION_MS } from "./timed";
+import { recordTimedRun, shuffleTimedItems, TIMED_DURATION_MS } from "./timed";
 
 const NOW = new Date(createTimestamp(TODAY));
 
@@ -61,6 +61,8 @@ describe("the personal best", () => {
   });
 
   test("is never a score of 0", () => {
-    expect(isNewTimedBest(EMPTY_PROGRESS, 0)).toBe(false);
+    expect(
+      recordTimedRun(EMPTY_PROGRESS, { answerCount: 3, correctCount: 0 }, NOW).timedBest,
+    ).toBeNull();
   });
 });

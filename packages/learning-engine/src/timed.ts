@@ -27,7 +27,7 @@ export function shuffleTimedItems(getRandomNumber: RandomSource): Item[] {
   return sampleValues(items, items.length, getRandomNumber);
 }
 
-export function isNewTimedBest(progress: Progress, score: number): boolean {
+function isNewTimedBest(progress: Progress, score: number): boolean {
   return score > (progress.timedBest?.score ?? 0);
 }
 

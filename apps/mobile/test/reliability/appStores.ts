@@ -1,7 +1,5 @@
 import { setImmediate } from "node:timers/promises";
-import { createAppStores } from "@/appStores";
-
-export type AppStores = Awaited<ReturnType<typeof launchStores>>;
+import { type AppStores, createAppStores } from "@/appStores";
 
 /** Resolves once every storage call that can settle has settled. */
 export function flushStorageCalls(): Promise<void> {
@@ -9,7 +7,7 @@ export function flushStorageCalls(): Promise<void> {
 }
 
 /** Creates and loads the three stores, as a launch does. Does not wait for a read that hangs. */
-export async function launchStores() {
+export async function launchStores(): Promise<AppStores> {
   const stores = createAppStores();
   for (const store of Object.values(stores)) void store.load();
   await flushStorageCalls();

@@ -1,8 +1,9 @@
 // Applies every fault to every storage call of a session in turn, then restarts.
 import { completeLesson, EMPTY_PROGRESS, recordAttempt } from "@tenace/learning-engine";
 import { createMiss, FREE_ITEM_ID, GENERATED_HAND } from "@tenace/learning-engine/test/builders";
+import type { AppStores } from "@/appStores";
 import { WRITE_RETRY_DELAY_MS } from "@/storage/writeQueue";
-import { type AppStores, flushStorageCalls, getStates, launchStores } from "./appStores";
+import { flushStorageCalls, getStates, launchStores } from "./appStores";
 import { FAILURE, FAULTS, injectFault, interceptStorage, restoreStorage } from "./storageFaults";
 import { installDocuments, readAllDocuments, STORES, VERSION_1_DOCUMENTS } from "./storedDocuments";
 

@@ -1,25 +1,22 @@
-import { getFirstItem, getTopicQuiz } from "@tenace/content/test/catalogItems";
 import { YESTERDAY } from "@tenace/learning-engine/test/builders";
 import { screen } from "@testing-library/react-native";
 import { WRITE_RETRY_DELAY_MS } from "@/storage/writeQueue";
 import { advanceTime, setAppState } from "../device";
+import { FIRST_ITEM, FIRST_QUIZ_PATH } from "../fixtures";
 import { renderApp } from "../renderApp";
 import { getControl, tapControl, tapWrongAnswer } from "../taps";
 import { failStorageCalls, restoreStorage } from "./storageFaults";
 import { readAllDocuments } from "./storedDocuments";
 
-const QUIZ = getTopicQuiz("card");
-const ITEM = getFirstItem(QUIZ);
-
 const UPDATES = [
   {
     name: "an answer",
-    url: `/lesson/${QUIZ.id}`,
+    url: FIRST_QUIZ_PATH,
     key: "tenace.progress",
     displayName: "progress",
-    performUpdate: () => tapWrongAnswer(ITEM),
+    performUpdate: () => tapWrongAnswer(FIRST_ITEM),
     getResultElement: () => getControl("Next"),
-    expectedState: { reviewEntries: [expect.arrayContaining([ITEM.id])] },
+    expectedState: { reviewEntries: [expect.arrayContaining([FIRST_ITEM.id])] },
   },
   {
     name: "a reset",

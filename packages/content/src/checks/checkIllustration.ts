@@ -5,20 +5,16 @@ import {
   getAuctionResult,
   HAND_SIZE,
   parseHand,
-  parseHolding,
   validateAuction,
 } from "@tenace/bridge-engine";
 import { getDiagramPosition } from "../diagram";
-import type { Diagram, Illustration, SuitLayout, TableAuction } from "../schema";
+import type { Diagram, Illustration, TableAuction } from "../schema";
+import { listLayoutCards } from "./answers/itemFields";
 import { catchProblems, checkCondition, type Problem } from "./problem";
 
 function checkDistinctCards(field: string, cards: readonly Card[]): Problem[] {
   const duplicateCard = findDuplicateCard(cards);
   return checkCondition(!duplicateCard, field, `Card ${duplicateCard} appears twice`);
-}
-
-function listLayoutCards({ suit, holdings }: SuitLayout): Card[] {
-  return Object.values(holdings).flatMap((ranks) => parseHolding(suit, ranks));
 }
 
 function checkDeal(diagram: Diagram): Problem[] {

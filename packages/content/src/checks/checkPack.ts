@@ -24,7 +24,7 @@ function checkAnswerKey(item: Item, getAnalysis: AnalysisSource): Problem[] {
   return item.kind === "bid" ? checkBidItem(item) : checkPlayItem(item, getAnalysis);
 }
 
-export function checkItem(item: Item, getAnalysis: AnalysisSource): Problem[] {
+function checkItem(item: Item, getAnalysis: AnalysisSource): Problem[] {
   const illustrationProblems = checkIllustration(item);
   return [
     ...checkItemText(item),

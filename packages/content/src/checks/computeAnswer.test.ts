@@ -46,7 +46,7 @@ function createAuctionIllustration(vulnerability: TableAuction["vulnerability"])
   return { auction: { ...auction, vulnerability } };
 }
 
-const ASSERTION_ROWS: [Assertion, Illustration, rightOption: string, wrongOption: string][] = [
+const ASSERTION_ROWS: [Assertion, Illustration, correctOption: string, wrongOption: string][] = [
   [{ type: "highestCard" }, { cards }, "♥Q", "♥10"],
   [{ type: "lowestCard" }, { cards }, "♥3", "♥9"],
   [{ type: "highestUnplayedCard", suit: "H" }, { cards: parseCards("HA HQ") }, "♥K", "♥J"],
@@ -147,13 +147,13 @@ const ASSERTION_ROWS: [Assertion, Illustration, rightOption: string, wrongOption
 
 describe.each(ASSERTION_ROWS)(
   "the assertion %j",
-  (assertion, illustration, rightOption, wrongOption) => {
-    test(`accepts the key "${rightOption}"`, () => {
-      expect(checkAssertion(assertion, illustration, [rightOption, wrongOption])).toEqual([]);
+  (assertion, illustration, correctOption, wrongOption) => {
+    test(`accepts the key "${correctOption}"`, () => {
+      expect(checkAssertion(assertion, illustration, [correctOption, wrongOption])).toEqual([]);
     });
 
     test(`rejects the key "${wrongOption}"`, () => {
-      expect(checkAssertion(assertion, illustration, [wrongOption, rightOption])).toEqual([
+      expect(checkAssertion(assertion, illustration, [wrongOption, correctOption])).toEqual([
         matchProblem("answer", `the key is "${wrongOption}"`),
       ]);
     });

@@ -1,5 +1,5 @@
 import * as engine from "@tenace/bridge-engine";
-import type { ChoiceItem } from "../../schema";
+import type { ChoiceItem, SuitLayout } from "../../schema";
 
 export function requireField<Field extends keyof ChoiceItem>(
   item: ChoiceItem,
@@ -10,11 +10,12 @@ export function requireField<Field extends keyof ChoiceItem>(
   return value;
 }
 
+export function listLayoutCards({ suit, holdings }: SuitLayout): engine.Card[] {
+  return Object.values(holdings).flatMap((ranks) => engine.parseHolding(suit, ranks));
+}
+
 function listIllustrationCards(item: ChoiceItem): readonly engine.Card[] {
-  if (item.suitLayout) {
-    const { suit, holdings } = item.suitLayout;
-    return Object.values(holdings).flatMap((ranks) => engine.parseHolding(suit, ranks));
-  }
+  if (item.suitLayout) return listLayoutCards(item.suitLayout);
   return item.cards ?? engine.parseHand(requireField(item, "hand"));
 }
 
