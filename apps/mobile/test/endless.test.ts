@@ -53,16 +53,24 @@ test("stores a missed hand with its attempt and schedules it for review", async 
   });
 });
 
-test("shows the tally on exit, and does not mark the day", async () => {
+test("shows the tally on exit", async () => {
   await renderApp(ENDLESS_OPTIONS);
   await tapCorrectAnswer(getEndlessHand(0));
   await tapControl("Next hand");
   await tapWrongAnswer(getEndlessHand(1));
 
   await tapControl("Close");
-  expect(screen.getByLabelText("1 of 2 correct")).toBeOnTheScreen();
 
+  expect(screen.getByLabelText("1 of 2 correct")).toBeOnTheScreen();
+});
+
+test("does not mark the day", async () => {
+  await renderApp(ENDLESS_OPTIONS);
+  await tapCorrectAnswer(getEndlessHand(0));
+
+  await tapControl("Close");
   await tapControl("Done");
+
   expect(screen.getByLabelText("Streak: 0 days")).toBeOnTheScreen();
 });
 

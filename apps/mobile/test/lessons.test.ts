@@ -130,7 +130,7 @@ describe("coaching cards", () => {
     expect(screen.getByLabelText("Streak: 0 days")).toBeOnTheScreen();
   });
 
-  test("are complete, and mark the day, on reaching the last card", async () => {
+  test("are complete on reaching the last card", async () => {
     await renderApp({ url: "/room/card" });
     await tapControl(getLessonLabel(FIRST_DECK));
 
@@ -138,6 +138,13 @@ describe("coaching cards", () => {
     await tapControl("Close");
 
     expect(screen.getByLabelText(getLessonLabel(FIRST_DECK, "completed"))).toBeOnTheScreen();
+  });
+
+  test("mark the day on reaching the last card", async () => {
+    await renderApp({ url: FIRST_DECK_PATH });
+
+    await tapToLastCoachingCard(FIRST_DECK);
+
     expect((await readStoredProgress()).streak.current).toBe(1);
   });
 
@@ -210,14 +217,21 @@ describe("leaving a quiz", () => {
 });
 
 describe("a finished quiz", () => {
-  test("shows its score and misses, then returns to the room", async () => {
-    const app = await renderApp({ url: FIRST_QUIZ_PATH });
+  test("shows its score and misses", async () => {
+    await renderApp({ url: FIRST_QUIZ_PATH });
 
     await answerItems(FIRST_QUIZ_ITEMS, { missCount: 2 });
+
     expect(screen.getByLabelText("8 of 10 correct")).toBeOnTheScreen();
     expect(screen.getAllByRole("button", { name: MISS_LABEL })).toHaveLength(2);
+  });
+
+  test("returns to its room", async () => {
+    const app = await renderApp({ url: FIRST_QUIZ_PATH });
+    await answerItems(FIRST_QUIZ_ITEMS, { missCount: 2 });
 
     await tapControl("Back to the room");
+
     expect(app.getPathname()).toBe("/room/card");
   });
 

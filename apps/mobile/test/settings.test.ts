@@ -161,9 +161,14 @@ test("Manage subscription opens the store's page", async () => {
   expect(openManagement).toHaveBeenCalledTimes(1);
 });
 
-test("Settings shows the app version and the conventions disclaimer", async () => {
+test("Settings shows the app version", async () => {
   await renderApp({ url: "/settings" });
 
   expect(screen.getByText("3.1.4")).toBeOnTheScreen();
+});
+
+test("Settings shows the conventions disclaimer", async () => {
+  await renderApp({ url: "/settings" });
+
   expect(screen.getByText(/confirm conventions with your partner/)).toBeOnTheScreen();
 });

@@ -89,13 +89,19 @@ describe("the Review screen", () => {
     expect(screen.queryByLabelText("Start")).not.toBeOnTheScreen();
   });
 
-  test("counts the due items and forecasts the others", async () => {
+  describe("with two items due and four upcoming", () => {
     const progress = addMissedHands(EMPTY_PROGRESS, LAUNCH_TIME, [0, 0, 2, 2, 2, 9]);
-    await renderApp({ url: "/review", plan: "yearly", progress });
 
-    expect(screen.getByText("2 items due")).toBeOnTheScreen();
-    expect(screen.getByText("4 not yet due")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Friday: 3 due")).toBeOnTheScreen();
+    beforeEach(() => renderApp({ url: "/review", plan: "yearly", progress }));
+
+    test("counts the due items", () => {
+      expect(screen.getByText("2 items due")).toBeOnTheScreen();
+    });
+
+    test("forecasts the others", () => {
+      expect(screen.getByText("4 not yet due")).toBeOnTheScreen();
+      expect(screen.getByLabelText("Friday: 3 due")).toBeOnTheScreen();
+    });
   });
 
   test("omits an entry whose item has left the packs", async () => {
