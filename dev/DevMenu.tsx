@@ -2,7 +2,7 @@ import { findItem, type Item } from "@tenace/content";
 import { getLocalDay } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { ButtonPair } from "@/components/ui/ButtonPair";
 import { ChoicePills } from "@/components/ui/ChoicePills";
 import { ModalSheet } from "@/components/ui/ModalSheet";
@@ -62,7 +62,7 @@ export function DevMenu({
     <SafeAreaInsetsContext value={MENU_INSETS}>
       <ModalSheet
         title="Dev menu"
-        footer={<ActionButton label="Close" onPress={onClose} />}
+        footer={<AppButton label="Close" onPress={onClose} />}
         onClose={onClose}
       >
         <Section title="Open an item">
@@ -72,7 +72,7 @@ export function DevMenu({
             onChangeQuery={setItemId}
           />
           {itemId !== "" && (
-            <ActionButton
+            <AppButton
               label={item ? "Open" : "No item has this id"}
               isDisabled={!item}
               onPress={() => item && onOpenItem(item)}

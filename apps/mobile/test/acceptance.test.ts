@@ -1,4 +1,4 @@
-import { formatShape, getHandProfile, parseHand } from "@tenace/bridge-engine";
+import { formatShape, getHandMetrics, parseHand } from "@tenace/bridge-engine";
 import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
 import { removeInlineMarkup } from "@tenace/content";
 import { CATALOG_ITEMS, getTopicQuiz } from "@tenace/content/test/catalogItems";
@@ -38,7 +38,7 @@ test("a fresh install shows four unlocked rooms at 0%, no streak and no sign-in"
 test("1NT with 13 HCP and five spades is incorrect, and 1♠ is explained", async () => {
   const item = getMatch(CATALOG_ITEMS, (candidate) => {
     if (candidate.kind !== "bid" || getItemQuiz(candidate).roomId !== "auction") return false;
-    const { points, lengths } = getHandProfile(parseHand(candidate.hand));
+    const { points, lengths } = getHandMetrics(parseHand(candidate.hand));
     return points === 13 && lengths.S === 5 && lengths.H < 6;
   });
   await renderApp();

@@ -1,9 +1,9 @@
 // Content is selected by its properties, so that editing a pack does not break these tests.
 import {
   describeCard,
-  getHandProfile,
+  getHandMetrics,
   getSuit,
-  type HandProfile,
+  type HandMetrics,
   parseHand,
 } from "@tenace/bridge-engine";
 import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
@@ -96,9 +96,9 @@ export function getEndlessHand(handIndex: number, seed = RANDOM_SEED): BidItem {
 const MAX_SEED = 100_000;
 
 /** Returns a seed whose first Endless hand satisfies `isMatch`. */
-export function findEndlessSeed(isMatch: (profile: HandProfile) => boolean): number {
+export function findEndlessSeed(isMatch: (profile: HandMetrics) => boolean): number {
   for (let seed = 1; seed <= MAX_SEED; seed++) {
-    if (isMatch(getHandProfile(parseHand(getEndlessHand(0, seed).hand)))) return seed;
+    if (isMatch(getHandMetrics(parseHand(getEndlessHand(0, seed).hand)))) return seed;
   }
   throw new Error(`No seed up to ${MAX_SEED} deals a hand that satisfies isMatch`);
 }

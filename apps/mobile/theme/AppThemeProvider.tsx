@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, use, useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./palettes";
+import { layout } from "./tokens";
 
 interface ThemeOptions {
   readonly isDark: boolean;
@@ -9,7 +10,7 @@ interface ThemeOptions {
 
 export interface AppTheme extends ThemeOptions {
   readonly colors: Palette;
-  /** The system text size, where 1 is the default. */
+  /** The system text size, enlarged on a tablet. 1 is the default on a phone. */
   readonly fontScale: number;
 }
 
@@ -25,7 +26,8 @@ export function AppThemeProvider({
   hasFourColorSuits,
   children,
 }: ThemeOptions & { children: ReactNode }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale: systemFontScale } = useWindowDimensions();
+  const fontScale = systemFontScale * (width > layout.maxColumnWidth ? layout.wideTextScale : 1);
   const theme = useMemo(
     () => ({ colors: isDark ? DARK_PALETTE : LIGHT_PALETTE, isDark, hasFourColorSuits, fontScale }),
     [isDark, hasFourColorSuits, fontScale],

@@ -7,7 +7,9 @@ export const layout = {
   minTouchSize: 44,
   buttonHeight: 52,
   /** Wider windows show a centered column. */
-  maxColumnWidth: 560,
+  maxColumnWidth: 640,
+  /** Text is this much larger in the column. */
+  wideTextScale: 1.2,
   /** Narrower or shorter windows get tighter layouts. */
   narrowWidth: 360,
   shortHeight: 700,
@@ -49,7 +51,6 @@ export const maxFontScale = { fixed: 1, grid: 1.3, button: 1.5, text: 2 } as con
 export const MAX_SCALED_FONT_SIZE = 40;
 
 export const motion = {
-  fadeMs: 220,
   pressMs: 100,
   pressScale: 0.97,
   spring: { damping: 22, stiffness: 260, mass: 1, energyThreshold: 1e-5 },

@@ -3,14 +3,14 @@ import { DECK } from "./cards";
 import {
   countHighCardPoints,
   formatShape,
-  getHandProfile,
+  getHandMetrics,
   isBalanced,
   isNotrumpShape,
 } from "./evaluation";
 import { parseHand } from "./hands";
 
-test("a profile holds the points and the length of each suit", () => {
-  expect(getHandProfile(parseHand("S:AKJ52 H:K4 D:Q73 C:962"))).toEqual({
+test("a metrics holds the points and the length of each suit", () => {
+  expect(getHandMetrics(parseHand("S:AKJ52 H:K4 D:Q73 C:962"))).toEqual({
     points: 13,
     lengths: { S: 5, H: 2, D: 3, C: 3 },
   });

@@ -3,12 +3,12 @@ import { type Card, getCardPoints, getSuit, type Suit } from "./cards";
 export type SuitLengths = Readonly<Record<Suit, number>>;
 
 /** Everything about a hand that the opening rules depend on. */
-export interface HandProfile {
+export interface HandMetrics {
   readonly points: number;
   readonly lengths: SuitLengths;
 }
 
-export function getHandProfile(cards: readonly Card[]): HandProfile {
+export function getHandMetrics(cards: readonly Card[]): HandMetrics {
   const lengths = { S: 0, H: 0, D: 0, C: 0 };
   let points = 0;
   for (const card of cards) {
@@ -19,7 +19,7 @@ export function getHandProfile(cards: readonly Card[]): HandProfile {
 }
 
 export function countHighCardPoints(cards: readonly Card[]): number {
-  return getHandProfile(cards).points;
+  return getHandMetrics(cards).points;
 }
 
 /** Returns the four suit lengths, longest first. */

@@ -1,5 +1,5 @@
 import { createSeededRandom } from "../test/seededRandom";
-import { countHighCardPoints, getHandProfile } from "./evaluation";
+import { countHighCardPoints, getHandMetrics } from "./evaluation";
 import { generatePracticeHand } from "./generator";
 import { formatHand, type Hand, parseHand } from "./hands";
 import { getOpeningBid } from "./openingRules";
@@ -46,7 +46,7 @@ test("equal seeds deal equal hands", () => {
 
 test("dealing continues until isAccepted is true", () => {
   const hand = generatePracticeHand(createSeededRandom(1), ({ lengths }) => lengths.H === 7);
-  expect(getHandProfile(hand).lengths.H).toBe(7);
+  expect(getHandMetrics(hand).lengths.H).toBe(7);
 });
 
 test("an isAccepted that needs 22 HCP throws instead of looping forever", () => {

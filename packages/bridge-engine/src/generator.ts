@@ -1,5 +1,5 @@
 import { type Card, DECK, sortCards } from "./cards";
-import { getHandProfile, type HandProfile } from "./evaluation";
+import { getHandMetrics, type HandMetrics } from "./evaluation";
 import { HAND_SIZE, type Hand } from "./hands";
 import { MAX_OPENING_POINTS } from "./openingRules";
 import { type RandomSource, sampleValues } from "./random";
@@ -13,13 +13,13 @@ const MAX_DEAL_COUNT = 100_000;
  */
 export function generatePracticeHand(
   getRandomNumber: RandomSource,
-  isAccepted: (profile: HandProfile, unsortedCards: readonly Card[]) => boolean = () => true,
+  isAccepted: (metrics: HandMetrics, unsortedCards: readonly Card[]) => boolean = () => true,
 ): Hand {
   for (let dealCount = 0; dealCount < MAX_DEAL_COUNT; dealCount++) {
     const cards = sampleValues(DECK, HAND_SIZE, getRandomNumber);
-    const profile = getHandProfile(cards);
-    const isInRange = profile.points >= MIN_PRACTICE_POINTS && profile.points <= MAX_OPENING_POINTS;
-    if (isInRange && isAccepted(profile, cards)) return sortCards(cards);
+    const metrics = getHandMetrics(cards);
+    const isInRange = metrics.points >= MIN_PRACTICE_POINTS && metrics.points <= MAX_OPENING_POINTS;
+    if (isInRange && isAccepted(metrics, cards)) return sortCards(cards);
   }
   throw new Error(
     `No hand qualified in ${MAX_DEAL_COUNT} deals; check getRandomNumber and isAccepted`,

@@ -1,4 +1,4 @@
-import { getHandProfile, hasFiveCardMajor, isNotrumpShape, type SuitLengths } from "./evaluation";
+import { getHandMetrics, hasFiveCardMajor, isNotrumpShape, type SuitLengths } from "./evaluation";
 import type { Hand } from "./hands";
 import { applyOpeningRules, MAX_OPENING_POINTS, type OpeningCall } from "./openingRules";
 
@@ -67,7 +67,7 @@ function buildOpeningChart(): OpeningChart {
 export const OPENING_CHART: OpeningChart = buildOpeningChart();
 
 export function findChartCell(hand: Hand): ChartCell {
-  const { points, lengths } = getHandProfile(hand);
+  const { points, lengths } = getHandMetrics(hand);
   return {
     rowIndex: SHAPE_CLASSES.findIndex((shape) => shape.includesShape(lengths)),
     columnIndex: OPENING_CHART.columns.findIndex((column) => points <= column.maxPoints),

@@ -1,6 +1,6 @@
 import { formatCall } from "./auction";
 import { isMajor, SUITS, type Suit } from "./cards";
-import { formatShape, getHandProfile, type HandProfile, isBalanced } from "./evaluation";
+import { formatShape, getHandMetrics, type HandMetrics, isBalanced } from "./evaluation";
 import type { Hand } from "./hands";
 import { describeCount, describeSuitLength } from "./names";
 import {
@@ -17,7 +17,7 @@ function getBidSuit(call: SuitOpening): Suit {
   return call[1] as Suit;
 }
 
-function describeRule({ lengths }: HandProfile, { call, ruleId }: OpeningBid): string {
+function describeRule({ lengths }: HandMetrics, { call, ruleId }: OpeningBid): string {
   const bid = formatCall(call);
   switch (ruleId) {
     case "too-few-points":
@@ -38,7 +38,7 @@ function describeRule({ lengths }: HandProfile, { call, ruleId }: OpeningBid): s
   }
 }
 
-function explainWrongNotrump({ points, lengths }: HandProfile): string {
+function explainWrongNotrump({ points, lengths }: HandMetrics): string {
   if (!isInNotrumpRange(points)) {
     return `1NT promises 15 to 17 points, so this hand is too ${points < 15 ? "weak" : "strong"} for it.`;
   }
@@ -51,7 +51,7 @@ function explainWrongNotrump({ points, lengths }: HandProfile): string {
 }
 
 function explainWrongSuit(
-  { lengths }: HandProfile,
+  { lengths }: HandMetrics,
   chosenCall: SuitOpening,
   correctCall: OpeningCall,
 ): string {
@@ -81,22 +81,22 @@ function explainWrongSuit(
 }
 
 function explainWrongCall(
-  profile: HandProfile,
+  metrics: HandMetrics,
   chosenCall: OpeningCall,
   correctCall: OpeningCall,
 ): string {
   if (chosenCall === "Pass")
     return "This hand is too strong to pass: 12 points are enough to open.";
-  if (chosenCall === "1NT") return explainWrongNotrump(profile);
-  return explainWrongSuit(profile, chosenCall, correctCall);
+  if (chosenCall === "1NT") return explainWrongNotrump(metrics);
+  return explainWrongSuit(metrics, chosenCall, correctCall);
 }
 
 /** Returns learner-facing text that says why `chosenCall` is right or wrong for `hand`. */
 export function explainOpeningBid(hand: Hand, chosenCall: OpeningCall): string {
-  const profile = getHandProfile(hand);
+  const metrics = getHandMetrics(hand);
   const opening = getOpeningBid(hand);
-  const points = `${profile.points} high-card point${profile.points === 1 ? "" : "s"}`;
-  const reason = `With ${points} and ${formatShape(profile.lengths)} shape, ${describeRule(profile, opening)}.`;
+  const points = `${metrics.points} high-card point${metrics.points === 1 ? "" : "s"}`;
+  const reason = `With ${points} and ${formatShape(metrics.lengths)} shape, ${describeRule(metrics, opening)}.`;
   if (parseOpeningCall(chosenCall) === opening.call) return reason;
-  return `${explainWrongCall(profile, chosenCall, opening.call)} ${reason}`;
+  return `${explainWrongCall(metrics, chosenCall, opening.call)} ${reason}`;
 }

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { ALL_SUIT_LENGTHS, openingHandArbitrary, PROPERTY_OPTIONS } from "../test/arbitraries";
-import { getHandProfile, type HandProfile } from "./evaluation";
+import { getHandMetrics, type HandMetrics } from "./evaluation";
 import { parseHand, parsePartialHand } from "./hands";
 import {
   applyOpeningRules,
@@ -11,7 +11,7 @@ import {
 } from "./openingRules";
 
 /** A reference model that states each call's requirements on their own, with no rule order. */
-function listQualifyingCalls({ points, lengths: { S, H, D, C } }: HandProfile): OpeningCall[] {
+function listQualifyingCalls({ points, lengths: { S, H, D, C } }: HandMetrics): OpeningCall[] {
   const doubletonCount = [S, H, D, C].filter((length) => length === 2).length;
   const hasShortMajors = S <= 4 && H <= 4;
   const isBalanced = Math.min(S, H, D, C) >= 2 && doubletonCount <= 1;
@@ -57,7 +57,7 @@ describe("getOpeningBid", () => {
   test("returns the only call for which a hand qualifies", () => {
     fc.assert(
       fc.property(openingHandArbitrary, (hand) => {
-        expect([getOpeningBid(hand).call]).toEqual(listQualifyingCalls(getHandProfile(hand)));
+        expect([getOpeningBid(hand).call]).toEqual(listQualifyingCalls(getHandMetrics(hand)));
       }),
       PROPERTY_OPTIONS,
     );
@@ -78,7 +78,7 @@ test("every shape and point count has exactly one opening", () => {
     Array.from({ length: 22 }, (_, points) => ({ points, lengths })),
   );
   const mismatchedProfiles = profiles.filter(
-    (profile) => listQualifyingCalls(profile).join() !== applyOpeningRules(profile).call,
+    (metrics) => listQualifyingCalls(metrics).join() !== applyOpeningRules(metrics).call,
   );
   expect(profiles).toHaveLength(560 * 22);
   expect(mismatchedProfiles).toEqual([]);

@@ -1,4 +1,4 @@
-import { getHandProfile, type HandProfile, hasFiveCardMajor, isNotrumpShape } from "./evaluation";
+import { getHandMetrics, type HandMetrics, hasFiveCardMajor, isNotrumpShape } from "./evaluation";
 import { formatHand, HAND_SIZE, type Hand } from "./hands";
 
 export const OPENING_CALLS = ["Pass", "1C", "1D", "1H", "1S", "1NT"] as const;
@@ -45,7 +45,7 @@ export function isInNotrumpRange(points: number): boolean {
 }
 
 /** Throws above 21 points, where none of the six calls is right. */
-export function applyOpeningRules({ points, lengths }: HandProfile): OpeningBid {
+export function applyOpeningRules({ points, lengths }: HandMetrics): OpeningBid {
   if (points > MAX_OPENING_POINTS) {
     throw new Error(`The opening rules cover 0 to ${MAX_OPENING_POINTS} HCP; received ${points}`);
   }
@@ -71,5 +71,5 @@ export function getOpeningBid(hand: Hand): OpeningBid {
   if (hand.length !== HAND_SIZE) {
     throw new Error(`Hand "${formatHand(hand)}" has ${hand.length} cards; expected ${HAND_SIZE}`);
   }
-  return applyOpeningRules(getHandProfile(hand));
+  return applyOpeningRules(getHandMetrics(hand));
 }

@@ -1,8 +1,8 @@
 import { getRankValue, getSuitCards, isHonor, SUITS, type Suit } from "./cards";
 import {
-  getHandProfile,
+  getHandMetrics,
   getShape,
-  type HandProfile,
+  type HandMetrics,
   hasFiveCardMajor,
   isBalanced,
 } from "./evaluation";
@@ -16,7 +16,7 @@ function isGoodSuit(hand: Hand, suit: Suit): boolean {
   return honors.length >= 3 || honors.filter((card) => getRankValue(card) >= 12).length >= 2;
 }
 
-function getWeakHandNote(hand: Hand, { points, lengths }: HandProfile): string | null {
+function getWeakHandNote(hand: Hand, { points, lengths }: HandMetrics): string | null {
   const [longestLength = 0, secondLength = 0] = getShape(lengths);
   if (points + longestLength + secondLength >= 20) {
     return "Many partnerships open this hand by the Rule of 20: its points and the lengths of its two longest suits add up to 20 or more.";
@@ -34,9 +34,9 @@ function getWeakHandNote(hand: Hand, { points, lengths }: HandProfile): string |
 
 /** Returns learner-facing text where common practice differs from the beginner rules, else null. */
 export function getPartnershipNote(hand: Hand): string | null {
-  const profile = getHandProfile(hand);
-  const { points, lengths } = profile;
-  if (points < MIN_OPENING_POINTS) return getWeakHandNote(hand, profile);
+  const metrics = getHandMetrics(hand);
+  const { points, lengths } = metrics;
+  if (points < MIN_OPENING_POINTS) return getWeakHandNote(hand, metrics);
   if (isBalanced(lengths) && (points === 20 || points === 21)) {
     return "With this shape and 20 or 21 points, most partnerships open 2NT.";
   }

@@ -1,5 +1,5 @@
 import {
-  getHandProfile,
+  getHandMetrics,
   getOpeningBid,
   isNotrumpShape,
   OPENING_CALLS,
@@ -30,7 +30,7 @@ function createRuleTotal(ruleId: OpeningRuleId, correctCount: number, answerCoun
 }
 
 function classifyCloseCall({ hand }: BidItem): string {
-  const { points, lengths } = getHandProfile(parseHand(hand));
+  const { points, lengths } = getHandMetrics(parseHand(hand));
   const { S, H, D, C } = lengths;
   if (points === 11 || points === 12) return `${points} HCP`;
   if ([14, 15, 17, 18].includes(points) && isNotrumpShape(lengths)) return `balanced ${points}`;

@@ -2,7 +2,7 @@ import {
   applyOpeningRules,
   formatHand,
   generatePracticeHand,
-  type HandProfile,
+  type HandMetrics,
   isNotrumpShape,
   OPENING_CALLS,
   type OpeningRuleId,
@@ -20,7 +20,7 @@ export type EndlessFilter = (typeof ENDLESS_FILTERS)[number];
 
 const WEAK_RULE_COUNT = 3;
 
-type ProfilePredicate = (profile: HandProfile) => boolean;
+type HandPredicate = (metrics: HandMetrics) => boolean;
 
 /** Deals the next hand of a run. */
 export type HandDealer = (filter: EndlessFilter, ruleTotals: readonly RuleTotal[]) => BidItem;
@@ -34,40 +34,40 @@ export function listWeakRuleIds(ruleTotals: readonly RuleTotal[]): OpeningRuleId
     .map((total) => total.ruleId);
 }
 
-function isCloseCall(profile: HandProfile): boolean {
-  const { points, lengths } = profile;
+function isCloseCall(metrics: HandMetrics): boolean {
+  const { points, lengths } = metrics;
   if (points === 11 || points === 12) return true;
   if ([14, 15, 17, 18].includes(points) && isNotrumpShape(lengths)) return true;
-  const { ruleId } = applyOpeningRules(profile);
+  const { ruleId } = applyOpeningRules(metrics);
   const hasEqualMajors = ruleId === "two-long-majors" && lengths.S === lengths.H;
   return hasEqualMajors || ruleId === "three-card-minors" || ruleId === "equal-long-minors";
 }
 
 /** "Weak spots" deals an even mix until the learner has missed a rule. */
-function createProfilePredicate(
+function createHandPredicate(
   filter: EndlessFilter,
   ruleTotals: readonly RuleTotal[],
   getRandomNumber: RandomSource,
-): ProfilePredicate {
+): HandPredicate {
   if (filter === "all") return () => true;
   if (filter === "close-calls") return isCloseCall;
   if (filter === "weak-spots") {
     const [ruleId] = sampleValues(listWeakRuleIds(ruleTotals), 1, getRandomNumber);
-    if (ruleId) return (profile) => applyOpeningRules(profile).ruleId === ruleId;
+    if (ruleId) return (metrics) => applyOpeningRules(metrics).ruleId === ruleId;
   }
   const [call] = sampleValues(OPENING_CALLS, 1, getRandomNumber);
-  return (profile) => applyOpeningRules(profile).call === call;
+  return (metrics) => applyOpeningRules(metrics).call === call;
 }
 
 /** Creates the dealer for one run. It never deals the same hand twice. */
 export function createHandDealer(getRandomNumber: RandomSource): HandDealer {
   const dealtHands = new Set<string>();
   return (filter, ruleTotals) => {
-    const matchesFilter = createProfilePredicate(filter, ruleTotals, getRandomNumber);
+    const matchesFilter = createHandPredicate(filter, ruleTotals, getRandomNumber);
     const hand = formatHand(
       generatePracticeHand(
         getRandomNumber,
-        (profile, cards) => matchesFilter(profile) && !dealtHands.has(formatHand(sortCards(cards))),
+        (metrics, cards) => matchesFilter(metrics) && !dealtHands.has(formatHand(sortCards(cards))),
       ),
     );
     dealtHands.add(hand);

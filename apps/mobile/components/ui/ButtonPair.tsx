@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
-import { ActionButton, type ActionButtonProps } from "./ActionButton";
+import { AppButton, type AppButtonProps } from "./AppButton";
 
 interface ButtonPairProps {
-  readonly secondary: ActionButtonProps;
-  readonly primary: ActionButtonProps;
+  readonly secondary: AppButtonProps;
+  readonly primary: AppButtonProps;
 }
 
 /** Two equally wide buttons. At large text sizes they take their natural widths, and wrap. */
@@ -14,8 +14,8 @@ export function ButtonPair({ secondary, primary }: ButtonPairProps): ReactNode {
   const buttonStyle = useViewport().hasLargeText ? styles.naturalWidth : styles.equalWidth;
   return (
     <View style={styles.row}>
-      <ActionButton emphasis="secondary" {...secondary} style={buttonStyle} />
-      <ActionButton {...primary} style={buttonStyle} />
+      <AppButton emphasis="secondary" {...secondary} style={buttonStyle} />
+      <AppButton {...primary} style={buttonStyle} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
 import { layout, radius, spacing } from "@/theme/tokens";
@@ -20,9 +20,18 @@ export function ChoicePills<Value extends string>({
   onSelect,
 }: ChoicePillsProps<Value>): ReactNode {
   const colors = useColors();
+  const scrollRef = useRef<ScrollView>(null);
+  const offsetsByValue = useRef(new Map<Value, number>()).current;
+
+  function revealPill(value: Value): void {
+    const x = (offsetsByValue.get(value) ?? 0) - 2 * layout.minTouchSize;
+    scrollRef.current?.scrollTo({ x: Math.max(x, 0), animated: false });
+  }
+
   return (
     <View role="radiogroup" aria-label={groupLabel}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -39,7 +48,14 @@ export function ChoicePills<Value extends string>({
               role="radio"
               aria-checked={isSelected}
               label={labels[value]}
-              onPress={() => onSelect(value)}
+              onLayout={({ nativeEvent }) => {
+                offsetsByValue.set(value, nativeEvent.layout.x);
+                if (isSelected) revealPill(value);
+              }}
+              onPress={() => {
+                onSelect(value);
+                revealPill(value);
+              }}
               style={styles.target}
             >
               <View style={[styles.pill, pillColors]}>

@@ -1,25 +1,29 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
-import { radius, spacing } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 import { Icon } from "./Icon";
 
 interface HintedScrollViewProps {
   readonly style?: StyleProp<ViewStyle>;
   readonly contentStyle?: StyleProp<ViewStyle>;
-  /** Where overflowing content starts: 0 at its top, 1 at its bottom. */
-  readonly anchorFraction?: number;
+  /** The color behind the content, into which a cut edge fades. */
+  readonly fadeColor: string;
+  /** Keeps the end of overflowing content in view, instead of its start. */
+  readonly isAnchoredAtEnd?: boolean;
   readonly children: ReactNode;
 }
 
 /** Overflow up to this height is only padding. */
-const OVERFLOW_TOLERANCE = spacing.lg;
+const OVERFLOW_TOLERANCE = spacing.md;
 
-/** A scroll view that shows an arrow while more content lies below. */
+/** A scroll view that fades out, with an arrow, while more content lies below. */
 export function HintedScrollView({
   style,
   contentStyle,
-  anchorFraction = 0,
+  fadeColor,
+  isAnchoredAtEnd = false,
   children,
 }: HintedScrollViewProps): ReactNode {
   const colors = useColors();
@@ -32,8 +36,8 @@ export function HintedScrollView({
     const overflowHeight = frameHeight > 0 ? contentHeight - frameHeight : 0;
     setHasMoreBelow(overflowHeight - offsetY > OVERFLOW_TOLERANCE);
     const isResize = change.offsetY === undefined;
-    if (isResize && anchorFraction > 0 && overflowHeight > 0) {
-      scrollRef.current?.scrollTo({ y: anchorFraction * overflowHeight, animated: false });
+    if (isResize && isAnchoredAtEnd && overflowHeight > 0) {
+      scrollRef.current?.scrollTo({ y: overflowHeight, animated: false });
     }
   }
 
@@ -51,9 +55,13 @@ export function HintedScrollView({
         {children}
       </ScrollView>
       {hasMoreBelow && (
-        <View style={[styles.hint, { backgroundColor: colors.active }]}>
-          <Icon name="arrow-down" size={14} color={colors.onActive} />
-        </View>
+        <LinearGradient
+          colors={[`${fadeColor}00`, fadeColor]}
+          locations={[0, 0.6]}
+          style={styles.hint}
+        >
+          <Icon name="chevron-down" size={18} color={colors.text} />
+        </LinearGradient>
       )}
     </View>
   );
@@ -61,17 +69,14 @@ export function HintedScrollView({
 
 const styles = StyleSheet.create({
   frame: { flexShrink: 1 },
-  // It fits in the page margin, so that it covers no text.
   hint: {
     position: "absolute",
+    left: 0,
     right: 0,
-    bottom: spacing.md,
-    width: spacing.lg,
+    bottom: 0,
     height: spacing.xxl,
     alignItems: "center",
-    justifyContent: "center",
-    borderTopLeftRadius: radius.chip,
-    borderBottomLeftRadius: radius.chip,
+    justifyContent: "flex-end",
     pointerEvents: "none",
   },
 });

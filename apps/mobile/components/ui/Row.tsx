@@ -55,6 +55,10 @@ export function Row({
   );
 }
 
+export function RowChevron(): ReactNode {
+  return <Icon name="chevron-forward" size={18} />;
+}
+
 /** Ends with a chevron, unless it has `status` or `trailing`. */
 export function TouchableRow({
   onPress,
@@ -65,7 +69,7 @@ export function TouchableRow({
   const label = [rowProps.title, rowProps.detail, spokenStatus].filter(Boolean).join(", ");
   return (
     <Touchable label={label} onPress={onPress} disabled={disabled}>
-      <Row trailing={!rowProps.status && <Icon name="chevron-forward" size={18} />} {...rowProps} />
+      <Row trailing={!rowProps.status && <RowChevron />} {...rowProps} />
     </Touchable>
   );
 }

@@ -11,7 +11,7 @@ interface SheetProps {
   /** Stays in view, and drags the sheet. */
   readonly header: ReactNode;
   /** Scrolls when the parent limits the sheet's height. */
-  readonly children?: ReactNode;
+  readonly children: ReactNode;
   readonly footer: ReactNode;
   readonly onSwipeDown: () => void;
   readonly onSwipeUp?: () => void;
@@ -58,13 +58,17 @@ export function Sheet({ header, children, footer, onSwipeDown, onSwipeUp }: Shee
           {header}
         </View>
       </GestureDetector>
-      {children && <HintedScrollView contentStyle={styles.content}>{children}</HintedScrollView>}
+      {children && (
+        <HintedScrollView fadeColor={colors.surface} contentStyle={styles.content}>
+          {children}
+        </HintedScrollView>
+      )}
       <View style={styles.footer}>{footer}</View>
     </Animated.View>
   );
 }
 
-/** The top of a sheet that is about to rise. It covers its parent, and so blocks taps on it. */
+/** A low sheet with no handle or motion. It covers its parent, and so blocks taps on it. */
 export function SheetEdge({ children }: { children: ReactNode }): ReactNode {
   const surfaceStyle = useSurfaceStyle();
   return (

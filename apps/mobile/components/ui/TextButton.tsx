@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, spacing } from "@/theme/tokens";
-import type { ActionButtonProps } from "./ActionButton";
+import type { AppButtonProps } from "./AppButton";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -14,7 +14,7 @@ export function TextButton({
   icon,
   isDisabled = false,
   isBusy = false,
-}: Omit<ActionButtonProps, "emphasis" | "style">): ReactNode {
+}: Omit<AppButtonProps, "emphasis" | "style">): ReactNode {
   const colors = useColors();
   const color = isDisabled ? colors.secondaryText : colors.tints.blue.foreground;
   return (

@@ -22,7 +22,7 @@ export function useToast(): SetToast {
   return useRequiredContext(ToastContext, "ToastContext");
 }
 
-/** Hosts one short-lived notice over the top of the screen. It never blocks a tap. */
+/** Hosts one short-lived notice under the screen header. It never blocks a tap. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   // Each toast gets a new id, so that a repeated message is animated and announced again.
   const [{ toast, toastId }, setToast] = useReducer(
@@ -44,7 +44,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <Entrance key={toastId} offsetY={-16} style={[styles.toast, { top: insets.top }]}>
+        <Entrance
+          key={toastId}
+          offsetY={-16}
+          style={[styles.toast, { top: insets.top + layout.minTouchSize }]}
+        >
           <Notice {...toast} />
         </Entrance>
       )}

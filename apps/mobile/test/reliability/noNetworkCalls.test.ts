@@ -41,8 +41,8 @@ test("outside billing, the source has no network call and no address but the sto
     ),
   );
   expect(references).toEqual([
-    "openTerms.ts: https://play.google.com/about/play-terms/",
-    "openTerms.ts: https://www.apple.com/legal/internet-services/itunes/dev/stdeula/",
+    "useOpenTerms.ts: https://play.google.com/about/play-terms/",
+    "useOpenTerms.ts: https://www.apple.com/legal/internet-services/itunes/dev/stdeula/",
   ]);
 });
 

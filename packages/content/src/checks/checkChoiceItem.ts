@@ -1,5 +1,5 @@
 import {
-  getHandProfile,
+  getHandMetrics,
   getSeatToCall,
   isAuctionComplete,
   isBalanced,
@@ -27,7 +27,7 @@ function checkRange(
 }
 
 function checkBidPromise(item: ChoiceItem, promise: AssertionOf<"bidPromise">): Problem[] {
-  const { points, lengths } = getHandProfile(parseHand(requireField(item, "hand")));
+  const { points, lengths } = getHandMetrics(parseHand(requireField(item, "hand")));
   return [
     ...checkRange("assertion.points", points, promise.points),
     ...SUITS.flatMap((suit) =>

@@ -17,10 +17,10 @@ const CAPTION_TINTS: readonly TintName[] = ["gold", "blue", "purple"];
 const TABLE_INSET = 2 * layout.pageMargin + spacing.sm;
 
 export function CoachingCardView({ card }: { card: CoachingCard }): ReactNode {
-  const { felt } = useColors();
+  const { felt, surface } = useColors();
   return (
     <Panel style={styles.card}>
-      <HintedScrollView style={styles.content} contentStyle={styles.content}>
+      <HintedScrollView fadeColor={surface} style={styles.content} contentStyle={styles.content}>
         <View style={styles.picture}>
           <Glow center={felt.highlight} edge={felt.shade} originX="60%" />
           <TableInsetContext value={TABLE_INSET}>

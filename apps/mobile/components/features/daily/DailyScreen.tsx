@@ -1,7 +1,7 @@
 import { buildDailySession, getLocalDay, markDay } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
 import { useHasPlus } from "@/billing/useEntitlement";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useProgressStore } from "@/progress/useProgress";
 import { useServices } from "@/services/services";
@@ -30,7 +30,7 @@ export function DailyScreen(): ReactNode {
         <Summary
           title={TITLE}
           results={results}
-          footer={<ActionButton label="Done" onPress={goBack} />}
+          footer={<AppButton label="Done" onPress={goBack} />}
         >
           <StreakWeek />
         </Summary>

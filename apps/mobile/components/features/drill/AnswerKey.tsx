@@ -1,3 +1,4 @@
+import { sortCards } from "@tenace/bridge-engine";
 import type { Item } from "@tenace/content";
 import { formatAnswer } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
@@ -14,14 +15,20 @@ const KEY_LABELS: Record<Item["kind"], string> = {
 
 export function AnswerKey({ item }: { item: Item }): ReactNode {
   const colors = useColors();
-  const acceptedAnswers = [item.answer, ...(item.kind === "play" ? item.alternativeAnswers : [])];
+  const acceptedAnswers =
+    item.kind === "play" ? sortCards([item.answer, ...item.alternativeAnswers]) : [item.answer];
   return (
     <View accessible style={[styles.answerKey, { backgroundColor: colors.inset }]}>
       <AppText variant="row" isSecondary>
-        {KEY_LABELS[item.kind]}
+        {acceptedAnswers.length > 1 ? "Correct cards" : KEY_LABELS[item.kind]}
       </AppText>
-      <AppText variant="subheading" color={colors.tints.green.foreground}>
-        {acceptedAnswers.map((answer) => formatAnswer(item, answer)).join(" or ")}
+      <AppText
+        variant="subheading"
+        color={item.kind === "play" ? undefined : colors.tints.green.foreground}
+      >
+        {acceptedAnswers
+          .map((answer) => formatAnswer(item, answer))
+          .join(acceptedAnswers.length > 2 ? ", " : " or ")}
       </AppText>
     </View>
   );

@@ -1,6 +1,6 @@
 import {
   formatShape,
-  getHandProfile,
+  getHandMetrics,
   getOpeningBid,
   getPartnershipNote,
   OPENING_RULE_NAMES,
@@ -21,7 +21,7 @@ export function BidFeedback({
   ...feedbackProps
 }: FeedbackProps & { item: BidItem }): ReactNode {
   const hand = parseHand(item.hand);
-  const { points, lengths } = getHandProfile(hand);
+  const { points, lengths } = getHandMetrics(hand);
   const partnershipNote = getPartnershipNote(hand);
   return (
     <FeedbackLayout

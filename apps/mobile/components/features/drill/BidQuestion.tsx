@@ -15,7 +15,7 @@ import { Prompt } from "./Prompt";
 const SEAT_ROLES: Partial<Record<Seat, string>> = { N: "Partner", S: "You" };
 
 export function BidQuestion({ item }: { item: BidItem }): ReactNode {
-  const { isShort } = useViewport();
+  const { isShort, hasLargeText } = useViewport();
   const hand = parseHand(item.hand);
   const auction = item.auction ?? { dealer: "S", calls: [] };
   const passedSeats = listSeatedCalls(auction).map(({ seat }) => seat);
@@ -31,18 +31,34 @@ export function BidQuestion({ item }: { item: BidItem }): ReactNode {
     );
   }
 
+  const question = (
+    <View
+      style={[
+        styles.question,
+        hasLargeText ? styles.belowRim : styles.center,
+        !isShort && styles.tallQuestion,
+      ]}
+    >
+      <AppText
+        variant="label"
+        isSecondary
+        isCentered
+      >{`${auction.dealer === "S" ? "You" : SEAT_NAMES[auction.dealer]} dealt`}</AppText>
+      <Prompt text={item.prompt} isLarge={!hasLargeText} />
+    </View>
+  );
+
   return (
     <View style={styles.area}>
       <View style={styles.table}>
         <Felt />
-        <Compass isSpacious renderSeat={renderSeat}>
-          <View style={[styles.center, !isShort && styles.tallCenter]}>
-            <AppText variant="label" isSecondary isCentered>
-              {`${auction.dealer === "S" ? "You" : SEAT_NAMES[auction.dealer]} dealt`}
-            </AppText>
-            <Prompt text={item.prompt} isLarge />
-          </View>
-        </Compass>
+        {hasLargeText ? (
+          question
+        ) : (
+          <Compass isSpacious renderSeat={renderSeat}>
+            {question}
+          </Compass>
+        )}
         <HandView cards={hand} spokenLabel={describeHand("Your hand", hand)} scale="large" />
       </View>
     </View>
@@ -52,6 +68,8 @@ export function BidQuestion({ item }: { item: BidItem }): ReactNode {
 const styles = StyleSheet.create({
   area: { flexGrow: 1, justifyContent: "center" },
   table: { gap: spacing.lg, paddingBottom: spacing.sm },
-  center: { width: "64%", gap: spacing.xs },
-  tallCenter: { paddingVertical: spacing.lg },
+  question: { gap: spacing.xs },
+  center: { width: "64%" },
+  belowRim: { marginTop: spacing.xxl + spacing.lg },
+  tallQuestion: { paddingVertical: spacing.lg },
 });

@@ -1,8 +1,8 @@
 import type { DrillAnswer } from "@tenace/learning-engine";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { StyleSheet, View } from "react-native";
-import { ActionButton } from "@/components/ui/ActionButton";
-import { Sheet } from "@/components/ui/Sheet";
+import { SheetEdge } from "@/components/ui/Sheet";
+import { TextButton } from "@/components/ui/TextButton";
 import { describeChoice, describeMiss } from "./answerText";
 import { Verdict } from "./Verdict";
 
@@ -27,21 +27,18 @@ export function BriefFeedback({
   }, [isCorrect]);
 
   return (
-    <View style={styles.overlay}>
-      <Sheet
-        header={
-          <Verdict
-            isCorrect={isCorrect}
-            detail={isCorrect ? describeChoice(answer) : describeMiss(answer)}
-          />
-        }
-        footer={<ActionButton label="Next" onPress={onNext} />}
-        onSwipeDown={onNext}
-      />
-    </View>
+    <SheetEdge>
+      <View style={styles.row}>
+        <Verdict
+          isCorrect={isCorrect}
+          detail={isCorrect ? describeChoice(answer) : describeMiss(answer)}
+        />
+        <TextButton label="Next" onPress={onNext} />
+      </View>
+    </SheetEdge>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: "absolute", inset: 0, justifyContent: "flex-end" },
+  row: { flexDirection: "row", alignItems: "center" },
 });

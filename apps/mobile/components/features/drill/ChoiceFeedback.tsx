@@ -1,7 +1,5 @@
 import type { ChoiceItem } from "@tenace/content";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Felt } from "../table/Felt";
 import { hasIllustration, IllustrationView } from "../table/IllustrationView";
 import { FeedbackLayout, type FeedbackProps } from "./FeedbackLayout";
 
@@ -11,15 +9,12 @@ export function ChoiceFeedback({
 }: FeedbackProps & { item: ChoiceItem }): ReactNode {
   const assertionType = item.assertion?.type;
   const table = hasIllustration(item) && (
-    <View>
-      {item.trick && <Felt />}
-      <IllustrationView
-        illustration={item}
-        isCompact
-        showsPoints={assertionType === "highCardPoints" || assertionType === "bidPromise"}
-        showsWinningCard={assertionType === "trickWinner" || assertionType === "winningCard"}
-      />
-    </View>
+    <IllustrationView
+      illustration={item}
+      isCompact
+      showsPoints={assertionType === "highCardPoints" || assertionType === "bidPromise"}
+      showsWinningCard={assertionType === "trickWinner" || assertionType === "winningCard"}
+    />
   );
   return <FeedbackLayout {...feedbackProps} table={table} />;
 }

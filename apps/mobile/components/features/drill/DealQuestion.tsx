@@ -1,14 +1,21 @@
-import { type Card, getLegalCards } from "@tenace/bridge-engine";
+import {
+  type Card,
+  getLegalCards,
+  getTrickWinner,
+  getTrumpSuit,
+  SEAT_NAMES,
+} from "@tenace/bridge-engine";
 import {
   type Diagram,
   getDiagramPosition,
   getLearnerSeat,
   type TableAuction,
 } from "@tenace/content";
-import { getQuestionFrame, listEarlierTrickFrames } from "@tenace/learning-engine";
+import { getQuestionFrame, listEarlierTrickFrames, type TableFrame } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { AuctionGrid } from "../table/AuctionGrid";
 import { DealStatus } from "../table/DealStatus";
 import { DealTable } from "../table/DealTable";
@@ -24,6 +31,15 @@ interface DealQuestionProps {
   readonly onPlayCard?: (card: Card) => void;
 }
 
+function describeEarlierTrick(
+  diagram: Diagram,
+  frame: TableFrame,
+  questionFrame: TableFrame,
+): string {
+  const winner = SEAT_NAMES[getTrickWinner(frame.trick, getTrumpSuit(diagram.contract))];
+  return `${winner} won trick ${frame.trickNumber}.\nGo to trick ${questionFrame.trickNumber} to answer.`;
+}
+
 /** A question about a deal in play. The learner can step back through its earlier tricks. */
 export function DealQuestion({
   prompt,
@@ -31,6 +47,7 @@ export function DealQuestion({
   auction,
   onPlayCard,
 }: DealQuestionProps): ReactNode {
+  const { isShort } = useViewport();
   const questionFrame = getQuestionFrame(diagram);
   const frames = [...listEarlierTrickFrames(diagram), questionFrame];
   const [trickNumber, setTrickNumber] = useState(questionFrame.trickNumber);
@@ -42,13 +59,23 @@ export function DealQuestion({
 
   return (
     <>
-      <Prompt text={prompt} isLarge={false} />
+      <Prompt
+        text={
+          frame === questionFrame ? prompt : describeEarlierTrick(diagram, frame, questionFrame)
+        }
+        isLarge={false}
+      />
       <DealStatus diagram={diagram} tally={frame.tally} />
       <View style={styles.area}>
         {auction && <AuctionGrid auction={auction} learnerSeat={getLearnerSeat(diagram)} />}
         <View>
           <Felt />
-          <DealTable diagram={diagram} frame={frame} choice={choice} />
+          <DealTable
+            diagram={diagram}
+            frame={frame}
+            choice={choice}
+            isCompact={isShort && !onPlayCard}
+          />
         </View>
       </View>
       {frames.length > 1 && (

@@ -1,8 +1,7 @@
-import type { Item } from "@tenace/content";
 import { type DrillAnswer, findCoachingLesson } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import type { ActionButtonProps } from "@/components/ui/ActionButton";
+import type { AppButtonProps } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
 import { ButtonPair } from "@/components/ui/ButtonPair";
 import { HintedScrollView } from "@/components/ui/HintedScrollView";
@@ -10,9 +9,11 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextButton } from "@/components/ui/TextButton";
 import { useAndroidBack } from "@/navigation/useAndroidBack";
+import { useColors } from "@/theme/AppThemeProvider";
 import { layout, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { LessonText } from "../glossary/LessonText";
+import { Felt } from "../table/Felt";
 import { AnswerKey } from "./AnswerKey";
 import { describeChoice } from "./answerText";
 import { ReviewNote } from "./ReviewNote";
@@ -31,14 +32,9 @@ interface FeedbackLayoutProps extends FeedbackProps {
   /** Stays between the table and the sheet. */
   readonly tableControls?: ReactNode;
   /** Replaces the "View table" button. Where space is short, it also collapses the sheet. */
-  readonly tableAction?: ActionButtonProps;
+  readonly tableAction?: AppButtonProps;
   /** Shown after the explanation. */
   readonly children?: ReactNode;
-}
-
-/** What stays in view when the table does not fit: the trick in the middle, or the hand below. */
-function getTableAnchor(item: Item): number {
-  return item.kind === "play" || (item.kind === "mc" && item.trick) ? 0.65 : 1;
 }
 
 /** An answered item: its table above a sheet that collapses to show more of the table. */
@@ -53,18 +49,20 @@ export function FeedbackLayout({
   children,
 }: FeedbackLayoutProps): ReactNode {
   const { item, grade, reviewChange } = answer;
+  const colors = useColors();
   const { isShort, hasLargeText } = useViewport();
   const [isExpanded, setIsExpanded] = useState(true);
   const toggleSheet = (): void => setIsExpanded(!isExpanded);
   useAndroidBack(isExpanded, toggleSheet);
   const lesson = findCoachingLesson(item);
-  const isCramped = isShort || hasLargeText;
+  const hasLimitedHeight = isShort || hasLargeText;
   // Large text on a short screen leaves room for the explanation or the table, not both.
   const showsTable = !(isExpanded && isShort && hasLargeText);
+  const showsPrompt = !isExpanded || !table || (item.kind === "mc" && !hasLimitedHeight);
   const toggleLabel = isExpanded ? "View table" : "Explanation";
 
   function runTableAction(): void {
-    if (isCramped) setIsExpanded(false);
+    if (hasLimitedHeight) setIsExpanded(false);
     tableAction?.onPress();
   }
 
@@ -96,23 +94,25 @@ export function FeedbackLayout({
 
   return (
     <View style={styles.layout}>
+      <Felt />
       <View style={styles.spacer} />
       {showsTable && (
         <>
           <HintedScrollView
-            style={isExpanded && { flexShrink: 0, maxHeight: isCramped ? "34%" : "50%" }}
+            style={isExpanded && { flexShrink: 0, maxHeight: hasLimitedHeight ? "46%" : "56%" }}
             contentStyle={styles.tableContent}
-            anchorFraction={getTableAnchor(item)}
+            fadeColor={colors.page}
+            isAnchoredAtEnd
           >
-            {(item.kind === "mc" || !isExpanded) && (
-              <AppText variant="rowTitle" isCentered style={styles.prompt}>
+            {showsPrompt && (
+              <AppText variant={isShort ? "rowTitle" : "button"} isCentered style={styles.prompt}>
                 {item.prompt}
               </AppText>
             )}
             {table}
           </HintedScrollView>
           <View style={styles.spacer} />
-          {tableControls}
+          {!(hasLimitedHeight && isExpanded) && tableControls}
         </>
       )}
       <View style={isExpanded && styles.shrinkable}>

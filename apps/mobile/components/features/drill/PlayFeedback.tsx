@@ -10,7 +10,6 @@ import type { TintName } from "@/theme/palettes";
 import { radius, spacing } from "@/theme/tokens";
 import { DealStatus } from "../table/DealStatus";
 import { DealTable } from "../table/DealTable";
-import { Felt } from "../table/Felt";
 import { FeedbackLayout, type FeedbackProps } from "./FeedbackLayout";
 import { TrickTimeline } from "./TrickTimeline";
 import { useReplay } from "./useReplay";
@@ -49,7 +48,7 @@ export function PlayFeedback({
   const { chosen, isCorrect } = feedbackProps.answer.grade;
   const chosenCard = parseCard(chosen);
   const replay = useReplay(item, chosenCard);
-  const rightCard = isCorrect ? chosenCard : item.answer;
+  const correctCard = isCorrect ? chosenCard : item.answer;
   // After a correct answer, the comparison is with the first wrong card that has its own reason.
   const wrongCard = isCorrect ? Object.keys(item.wrongAnswerExplanations).find(isCard) : chosenCard;
   const cardOutlines = {
@@ -60,16 +59,14 @@ export function PlayFeedback({
   const table = (
     <>
       <DealStatus diagram={item.diagram} tally={replay.frame.tally} />
-      <View>
-        <Felt />
-        <DealTable
-          diagram={item.diagram}
-          frame={replay.frame}
-          isRevealed
-          isCompact
-          cardOutlines={replay.isQuestionTrick ? cardOutlines : undefined}
-        />
-      </View>
+
+      <DealTable
+        diagram={item.diagram}
+        frame={replay.frame}
+        isRevealed
+        isCompact
+        cardOutlines={replay.isQuestionTrick ? cardOutlines : undefined}
+      />
     </>
   );
   const timeline = (
@@ -91,10 +88,10 @@ export function PlayFeedback({
       tableControls={timeline}
       tableAction={{ ...PLAYBACK_BUTTONS[replay.status], onPress: replay.togglePlayback }}
     >
-      {describeCardOutcome(item, rightCard) !== undefined && (
+      {describeCardOutcome(item, correctCard) !== undefined && (
         <Section title="With best play">
           <View style={styles.outcomes}>
-            <CardOutcome item={item} card={rightCard} tint="green" />
+            <CardOutcome item={item} card={correctCard} tint="green" />
             {wrongCard && <CardOutcome item={item} card={wrongCard} tint="red" />}
           </View>
         </Section>

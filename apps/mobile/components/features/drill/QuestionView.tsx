@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HintedScrollView } from "@/components/ui/HintedScrollView";
+import { useColors } from "@/theme/AppThemeProvider";
 import { spacing } from "@/theme/tokens";
 import { AnswerButtons } from "./AnswerButtons";
 import { BidQuestion } from "./BidQuestion";
@@ -35,9 +36,11 @@ function QuestionTable({ item, onAnswer }: QuestionViewProps): ReactNode {
 
 /** An unanswered item: the table above, the answers below. */
 export function QuestionView({ item, onAnswer }: QuestionViewProps): ReactNode {
+  const colors = useColors();
   const bottomInset = useSafeAreaInsets().bottom;
   return (
     <HintedScrollView
+      fadeColor={colors.page}
       style={[styles.frame, { marginBottom: bottomInset }]}
       contentStyle={[styles.content, bottomInset === 0 && styles.padded]}
     >

@@ -4,7 +4,7 @@ import { buildReplay, type TableFrame } from "@tenace/learning-engine";
 import { useEffect, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
-export const REPLAY_CARD_MS = 800;
+const REPLAY_CARD_MS = 800;
 /** A complete trick stays on the table for longer. */
 export const REPLAY_TRICK_MS = 1500;
 

@@ -7,7 +7,7 @@ import {
 import { type ReactNode, useState } from "react";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
 import { ChoicePills } from "@/components/ui/ChoicePills";
 import { FigureTiles } from "@/components/ui/FigureTiles";
@@ -58,11 +58,7 @@ export function EndlessScreen(): ReactNode {
       { label: "Accuracy", value: formatPercent(getAccuracy(tally)) },
     ];
     return (
-      <Summary
-        title={TITLE}
-        results={drill}
-        footer={<ActionButton label="Done" onPress={goBack} />}
-      >
+      <Summary title={TITLE} results={drill} footer={<AppButton label="Done" onPress={goBack} />}>
         <FigureTiles figures={figures} />
       </Summary>
     );

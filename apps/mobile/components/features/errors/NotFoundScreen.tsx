@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { MessageScreen } from "@/components/layout/Message";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 
 export function NotFoundScreen(): ReactNode {
@@ -12,7 +12,7 @@ export function NotFoundScreen(): ReactNode {
       title="That page is not in the deck"
       detail="The link may be out of date. Every lesson is a tap or two from Home."
     >
-      <ActionButton label="Go to Home" onPress={() => returnToPath("/")} />
+      <AppButton label="Go to Home" onPress={() => returnToPath("/")} />
     </MessageScreen>
   );
 }

@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
 import { MessageScreen } from "@/components/layout/Message";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 
 export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
@@ -13,8 +13,8 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactNode {
       title="Something went wrong"
       detail="Tenace could not show this screen. Your progress is safe."
     >
-      <ActionButton label="Try again" onPress={retry} />
-      <ActionButton label="Go to Home" emphasis="secondary" onPress={() => returnToPath("/")} />
+      <AppButton label="Try again" onPress={retry} />
+      <AppButton label="Go to Home" emphasis="secondary" onPress={() => returnToPath("/")} />
     </MessageScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { findGlossaryEntry } from "@tenace/content";
 import { type ReactNode, useState } from "react";
 import Markdown, { AstRenderer, MarkdownIt } from "react-native-markdown-display";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
 import { ModalSheet } from "@/components/ui/ModalSheet";
 import { MARKDOWN_RULES, OpenTermContext } from "./markdownRules";
@@ -23,7 +23,7 @@ export function LessonText({ markdown }: { markdown: string }): ReactNode {
       {entry && (
         <ModalSheet
           title={entry.term}
-          footer={<ActionButton label="Got it" onPress={closeDefinition} />}
+          footer={<AppButton label="Got it" onPress={closeDefinition} />}
           onClose={closeDefinition}
         >
           <AppText>{entry.definition}</AppText>

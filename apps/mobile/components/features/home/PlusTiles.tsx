@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Chip } from "@/components/ui/Chip";
 import { Icon } from "@/components/ui/Icon";
 import { TouchablePanel } from "@/components/ui/Panel";
-import { Row } from "@/components/ui/Row";
+import { Row, RowChevron } from "@/components/ui/Row";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useColors } from "@/theme/AppThemeProvider";
@@ -70,7 +70,7 @@ export function PlusTiles({
           detail="Conventions, play, duplicate"
           leading={<TintedIcon {...PLUS_FEATURES.advanced} />}
           status={!hasPlus && <Chip tint="gold" icon="lock-closed" label="Plus" />}
-          trailing={hasPlus && <Icon name="chevron-forward" size={18} />}
+          trailing={hasPlus && <RowChevron />}
         />
       </TouchablePanel>
     </>

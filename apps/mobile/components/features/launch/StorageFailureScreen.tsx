@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useStore } from "zustand";
 import { MessageScreen } from "@/components/layout/Message";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { useServices } from "@/services/services";
 import type { LoadFailure } from "@/storage/persistedStore";
@@ -41,13 +41,9 @@ export function StorageFailureScreen({ name, store }: NamedStore): ReactNode {
   if (failure === "loading" || failure === "ready") return null;
   return (
     <MessageScreen icon="save-outline" tint="orange" {...describeFailure(failure, name)}>
-      <ActionButton label="Try again" onPress={store.load} />
+      <AppButton label="Try again" onPress={store.load} />
       {failure !== "readFailed" && (
-        <ActionButton
-          label="Start fresh"
-          emphasis="secondary"
-          onPress={() => setIsConfirming(true)}
-        />
+        <AppButton label="Start fresh" emphasis="secondary" onPress={() => setIsConfirming(true)} />
       )}
       {isConfirming && (
         <ConfirmationSheet

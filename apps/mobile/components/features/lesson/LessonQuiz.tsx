@@ -1,7 +1,7 @@
 import type { Lesson } from "@tenace/content";
 import { completeLesson, findLessonProgress } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { getRoomPath } from "@/navigation/paths";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useProgressStore } from "@/progress/useProgress";
@@ -35,7 +35,7 @@ export function LessonQuiz({ lesson }: { lesson: Lesson }): ReactNode {
             results.tally.correctCount > previousBestScore ? "New best score" : undefined
           }
           footer={
-            <ActionButton
+            <AppButton
               label="Back to the room"
               onPress={() => returnToPath(getRoomPath(lesson.roomId))}
             />

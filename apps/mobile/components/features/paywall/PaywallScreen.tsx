@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { useEntitlement, useHasPlus } from "@/billing/useEntitlement";
 import { useStoreActions } from "@/billing/useStoreActions";
 import { MessageScreen } from "@/components/layout/Message";
-import { Screen, ScreenBody } from "@/components/layout/Screen";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { Screen } from "@/components/layout/Screen";
+import { AppButton } from "@/components/ui/AppButton";
 import { Glow } from "@/components/ui/Glow";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
@@ -14,8 +14,6 @@ import { useToast } from "@/components/ui/Toast";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useColors } from "@/theme/AppThemeProvider";
 import { layout, spacing } from "@/theme/tokens";
-import { openTerms } from "./openTerms";
-import { PaywallPitch } from "./PaywallPitch";
 import { PlanPicker } from "./PlanPicker";
 import { STORE_NOTICES } from "./storeNotices";
 
@@ -25,7 +23,7 @@ import { STORE_NOTICES } from "./storeNotices";
  */
 export function PaywallScreen({ nextPath }: { nextPath: string | undefined }): ReactNode {
   const colors = useColors();
-  const { goBack, openPath, replacePath } = useAppNavigation();
+  const { goBack, replacePath } = useAppNavigation();
   const setToast = useToast();
   const isFocused = useIsFocused();
   const hasPlus = useHasPlus();
@@ -59,12 +57,12 @@ export function PaywallScreen({ nextPath }: { nextPath: string | undefined }): R
         detail="Your subscription renews until you cancel it. You no longer need it, so cancel it in your store account."
       >
         {latestKind === "manage" && notice}
-        <ActionButton
+        <AppButton
           label="Manage subscription"
           isBusy={pendingKind === "manage"}
           onPress={() => runAction({ kind: "manage" })}
         />
-        <ActionButton label="Done" emphasis="secondary" onPress={goBack} />
+        <AppButton label="Done" emphasis="secondary" onPress={goBack} />
       </MessageScreen>
     );
   }
@@ -86,18 +84,11 @@ export function PaywallScreen({ nextPath }: { nextPath: string | undefined }): R
         />
       </View>
       {latestKind === "restore" && <View style={styles.restoreNotice}>{notice}</View>}
-      <ScreenBody reachesBottomEdge gap={spacing.sm}>
-        <PaywallPitch />
-        <PlanPicker
-          {...storeActions}
-          currentProductId={currentProductId}
-          notice={latestKind !== "restore" && notice}
-        />
-        <View style={styles.links}>
-          <TextButton label="Terms" onPress={openTerms} />
-          <TextButton label="Privacy" onPress={() => openPath("/privacy")} />
-        </View>
-      </ScreenBody>
+      <PlanPicker
+        {...storeActions}
+        currentProductId={currentProductId}
+        notice={latestKind !== "restore" && notice}
+      />
     </Screen>
   );
 }
@@ -111,10 +102,4 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
   },
   restoreNotice: { paddingHorizontal: layout.pageMargin },
-  links: {
-    flexDirection: "row",
-    justifyContent: "center",
-    gap: spacing.lg,
-    marginVertical: -spacing.sm,
-  },
 });

@@ -1,18 +1,15 @@
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
 import type { ProductId } from "@/billing/billing";
 import type { StoreActions } from "@/billing/useStoreActions";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
 import { Notice } from "@/components/ui/Notice";
-import { Panel } from "@/components/ui/Panel";
 import { TextButton } from "@/components/ui/TextButton";
 import { useServices } from "@/services/services";
-import { useColors } from "@/theme/AppThemeProvider";
-import { spacing } from "@/theme/tokens";
+import { PaywallLayout } from "./PaywallLayout";
 import { PlanOption } from "./PlanOption";
+import { PriceStatus } from "./PriceStatus";
 import { describePlanTerms } from "./planText";
 
 interface PlanPickerProps extends StoreActions {
@@ -29,7 +26,6 @@ export function PlanPicker({
   runAction,
   pendingKind,
 }: PlanPickerProps): ReactNode {
-  const colors = useColors();
   const { billing } = useServices();
   const {
     data: products,
@@ -38,28 +34,17 @@ export function PlanPicker({
   } = useQuery({ queryKey: ["products"], queryFn: () => billing.getProducts() });
   const [preferredProductId, setPreferredProductId] = useState<ProductId>("yearly");
 
+  const isSubscriber = currentProductId !== null;
+
   if (!products) {
     return (
-      <>
-        <Panel style={styles.placeholder}>
-          {isFetching ? (
-            <ActivityIndicator aria-label="Please wait" size="large" color={colors.secondaryText} />
-          ) : (
-            <Icon name="cloud-offline-outline" size={36} />
-          )}
-          <AppText variant="subheading" isCentered>
-            {isFetching ? "Loading prices…" : "Prices are unavailable"}
-          </AppText>
-          <AppText variant="row" isSecondary isCentered>
-            {isFetching ? "They come straight from the store." : "Store unreachable, try again"}
-          </AppText>
-        </Panel>
-        <ActionButton
+      <PaywallLayout isSubscriber={isSubscriber} plans={<PriceStatus isLoading={isFetching} />}>
+        <AppButton
           label={isFetching ? "Subscribe" : "Try again"}
           isDisabled={isFetching}
           onPress={() => void refetch()}
         />
-      </>
+      </PaywallLayout>
     );
   }
 
@@ -68,19 +53,19 @@ export function PlanPicker({
     offeredProducts.find(({ id }) => id === preferredProductId) ?? offeredProducts.at(-1);
   const isLifetimeSelected = selectedProduct?.id === "lifetime";
   const isBusy = pendingKind !== null;
+  const plans = products.map((product) => (
+    <PlanOption
+      key={product.id}
+      product={product}
+      isSelected={product === selectedProduct}
+      isCurrent={product.id === currentProductId}
+      isDisabled={isBusy}
+      onSelect={() => setPreferredProductId(product.id)}
+    />
+  ));
   return (
-    <>
-      {products.map((product) => (
-        <PlanOption
-          key={product.id}
-          product={product}
-          isSelected={product === selectedProduct}
-          isCurrent={product.id === currentProductId}
-          isDisabled={isBusy}
-          onSelect={() => setPreferredProductId(product.id)}
-        />
-      ))}
-      {isLifetimeSelected && currentProductId && (
+    <PaywallLayout isSubscriber={isSubscriber} plans={plans}>
+      {isLifetimeSelected && isSubscriber && (
         <>
           <Notice
             icon="information-circle"
@@ -97,23 +82,17 @@ export function PlanPicker({
       {notice}
       {selectedProduct && (
         <>
-          <ActionButton
+          <AppButton
             label={isLifetimeSelected ? "Buy" : "Subscribe"}
             isDisabled={isBusy}
             isBusy={pendingKind === "purchase"}
             onPress={() => runAction({ kind: "purchase", productId: selectedProduct.id })}
-            style={styles.button}
           />
           <AppText variant="detail" isSecondary isCentered>
             {describePlanTerms(selectedProduct)}
           </AppText>
         </>
       )}
-    </>
+    </PaywallLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  placeholder: { minHeight: 220, alignItems: "center", justifyContent: "center", gap: spacing.sm },
-  button: { marginTop: spacing.sm },
-});

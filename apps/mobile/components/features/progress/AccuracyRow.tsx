@@ -2,9 +2,8 @@ import { getAccuracy, type Tally } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { Icon } from "@/components/ui/Icon";
 import { Meter } from "@/components/ui/Meter";
-import { TouchableRow } from "@/components/ui/Row";
+import { RowChevron, TouchableRow } from "@/components/ui/Row";
 import { formatPercent } from "@/text/format";
 import type { TintName } from "@/theme/palettes";
 
@@ -27,7 +26,7 @@ export function AccuracyRow({ title, tally, tint, onPress }: AccuracyRowProps): 
           {formatPercent(accuracy)}
         </AppText>
       }
-      trailing={<Icon name="chevron-forward" size={18} />}
+      trailing={<RowChevron />}
     >
       <Meter fraction={accuracy} tint={tint} />
     </TouchableRow>

@@ -9,7 +9,7 @@ import type { ReactNode } from "react";
 import { Message } from "@/components/layout/Message";
 import { Screen, ScreenBody } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { FigureTiles } from "@/components/ui/FigureTiles";
 import { RowSection } from "@/components/ui/Section";
 import { getLessonPath, getRoomPath } from "@/navigation/paths";
@@ -22,7 +22,7 @@ import { CardFan } from "../table/CardFan";
 import { AccuracyRow } from "./AccuracyRow";
 import { ActivityCalendar } from "./ActivityCalendar";
 
-function FirstDay(): ReactNode {
+function EmptyProgress(): ReactNode {
   const { openPath } = useAppNavigation();
   const [firstLesson] = LESSONS;
   return (
@@ -33,7 +33,7 @@ function FirstDay(): ReactNode {
         detail="Your streak, your practice days and the topics worth another look will appear here."
       />
       {firstLesson && (
-        <ActionButton
+        <AppButton
           label="Start your first lesson"
           onPress={() => openPath(getLessonPath(firstLesson.id))}
         />
@@ -97,7 +97,11 @@ export function ProgressScreen(): ReactNode {
     <Screen>
       <ScreenHeader title="Progress" />
       <ScreenBody>
-        {progress.dayTotals.length === 0 ? <FirstDay /> : <ProgressReport progress={progress} />}
+        {progress.dayTotals.length === 0 ? (
+          <EmptyProgress />
+        ) : (
+          <ProgressReport progress={progress} />
+        )}
       </ScreenBody>
     </Screen>
   );

@@ -8,6 +8,7 @@ import { OpeningChartView } from "../table/OpeningChartView";
 import { ConventionsAdvice } from "./ConventionsAdvice";
 import { Definition } from "./Definition";
 import { GlossaryList } from "./GlossaryList";
+import { SummaryTable } from "./SummaryTable";
 import { SUMMARIES, type SummaryId } from "./summaries";
 
 type PageId = SummaryId | "glossary";
@@ -29,13 +30,17 @@ function SummaryPage({ summaryId }: { summaryId: SummaryId }): ReactNode {
           <OpeningChartView />
         </Panel>
       )}
-      {SUMMARIES[summaryId].map(({ title, rows }) => (
-        <RowSection key={title} title={title}>
-          {rows.map(([term, text]) => (
-            <Definition key={term} term={term} text={text} />
-          ))}
-        </RowSection>
-      ))}
+      {SUMMARIES[summaryId].map((section) =>
+        "columns" in section ? (
+          <SummaryTable key={section.title} {...section} />
+        ) : (
+          <RowSection key={section.title} title={section.title}>
+            {section.rows.map(([term, text]) => (
+              <Definition key={term} term={term} text={text} />
+            ))}
+          </RowSection>
+        ),
+      )}
       {summaryId !== "scoring" && <ConventionsAdvice />}
     </ScreenBody>
   );

@@ -1,4 +1,10 @@
-interface SummarySection {
+export interface TableSection {
+  readonly title: string;
+  readonly columns: readonly string[];
+  readonly rows: readonly (readonly [label: string, ...values: string[]])[];
+}
+
+interface ListSection {
   readonly title: string;
   /** Each row is a situation and what to do in it. */
   readonly rows: readonly (readonly [title: string, detail: string])[];
@@ -6,7 +12,9 @@ interface SummarySection {
 
 export type SummaryId = "openings" | "responses" | "leads" | "scoring";
 
-export const SUMMARIES: Record<SummaryId, readonly SummarySection[]> = {
+const VULNERABILITY_COLUMNS = ["Not vul.", "Vul."];
+
+export const SUMMARIES: Record<SummaryId, readonly (ListSection | TableSection)[]> = {
   openings: [
     {
       title: "Reading the chart",
@@ -23,25 +31,34 @@ export const SUMMARIES: Record<SummaryId, readonly SummarySection[]> = {
   responses: [
     {
       title: "Partner opens 1NT",
-      rows: [["Balanced, no four-card major", "0–7 points: pass. 8–9: 2NT. 10–15: 3NT."]],
+      columns: ["Points"],
+      rows: [
+        ["Pass", "0–7"],
+        ["2NT, inviting game", "8–9"],
+        ["3NT", "10–15"],
+      ],
     },
     {
       title: "Partner opens one of a suit",
+      columns: ["Points"],
       rows: [
-        ["Pass", "0–5 points."],
+        ["Pass", "0–5"],
+        ["Raise to two", "6–9"],
+        ["Raise a major to three", "10–12"],
+        ["Head for game", "13+"],
+        ["New suit at the one level", "6+"],
+        ["New suit at the two level", "10+"],
+        ["1NT, with nothing else to bid", "6–9"],
+      ],
+    },
+    {
+      title: "Before you bid",
+      rows: [
         [
-          "Raise a major, with three or more",
-          "6–9 points: to two. 10–12: to three. 13 or more: head for game.",
+          "A raise needs support",
+          "Three cards in a major, four diamonds or five clubs. Over a minor, show a four-card major first.",
         ],
-        [
-          "Over a minor",
-          "Show a four-card major first. A raise needs five clubs or four diamonds.",
-        ],
-        [
-          "A new suit",
-          "6 or more points at the one level, 10 or more at the two level. Longest suit first.",
-        ],
-        ["1NT", "6–9 points, with no raise and no suit to bid at the one level."],
+        ["Over 1NT", "These replies are for balanced hands without a four-card major."],
       ],
     },
   ],
@@ -73,24 +90,31 @@ export const SUMMARIES: Record<SummaryId, readonly SummarySection[]> = {
   scoring: [
     {
       title: "Making a contract",
+      columns: ["Trick 7", "8 and on"],
       rows: [
-        ["Each trick past six", "♣ and ♦: 20. ♥ and ♠: 30. Notrump: 40 for the first, then 30."],
-        ["Part-score bonus", "50."],
-        ["Game: 3NT, 4♥, 4♠, 5♣ or 5♦", "A bonus of 300, or 500 vulnerable."],
-        [
-          "Slam, on top of game",
-          "Small: 500, or 750 vulnerable. Grand: 1,000, or 1,500 vulnerable.",
-        ],
+        ["♣ or ♦", "20", "20"],
+        ["♥ or ♠", "30", "30"],
+        ["Notrump", "40", "30"],
       ],
     },
     {
-      title: "Going down",
+      title: "Bonuses",
+      columns: VULNERABILITY_COLUMNS,
       rows: [
-        ["Not doubled", "50 a trick, or 100 vulnerable."],
-        [
-          "Doubled, down one, two, three",
-          "100, 300, 500, or 200, 500, 800 vulnerable. Then 300 a trick. Redoubled is twice as much.",
-        ],
+        ["Part-score bonus", "50", "50"],
+        ["Game bonus", "300", "500"],
+        ["Small slam adds", "500", "750"],
+        ["Grand slam adds", "1,000", "1,500"],
+      ],
+    },
+    {
+      title: "Going down, per trick",
+      columns: VULNERABILITY_COLUMNS,
+      rows: [
+        ["Not doubled", "50", "100"],
+        ["Doubled: first", "100", "200"],
+        ["Second and third", "200", "300"],
+        ["Each after that", "300", "300"],
       ],
     },
   ],

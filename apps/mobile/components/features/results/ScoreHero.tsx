@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Celebration } from "@/components/ui/Celebration";
 import { Chip } from "@/components/ui/Chip";
-import { Ring } from "@/components/ui/Ring";
+import { FigureRing } from "@/components/ui/FigureRing";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
-import { spacing, textVariants } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 
 export interface ScoreHeroProps {
   readonly tally: Tally;
@@ -16,15 +16,16 @@ export interface ScoreHeroProps {
   readonly achievement?: string;
 }
 
-function getRemark(accuracy: number): string {
-  if (accuracy === 1) return "A grand slam";
+function getRemark(tally: Tally): string {
+  const accuracy = getAccuracy(tally);
+  if (accuracy === 1 && tally.answerCount >= 5) return "A grand slam";
   if (accuracy >= 0.7) return "Well played";
   return accuracy >= 0.4 ? "Getting there" : "Keep at it";
 }
 
 export function ScoreHero({
   tally,
-  headline = getRemark(getAccuracy(tally)),
+  headline = getRemark(tally),
   achievement,
 }: ScoreHeroProps): ReactNode {
   const spokenScore = `${tally.correctCount} of ${tally.answerCount} correct`;
@@ -33,22 +34,13 @@ export function ScoreHero({
     <View style={styles.hero}>
       <View>
         {achievement !== undefined && <Celebration size="large" />}
-        <Ring
+        <FigureRing
           label={spokenScore}
-          size={156}
           tint="green"
           fraction={getAccuracy(tally)}
-          initialFraction={0}
-          durationMs={500}
-        >
-          <AppText variant="display" fixedSize={textVariants.display.fontSize}>
-            {tally.correctCount}
-          </AppText>
-          <AppText
-            isSecondary
-            fixedSize={textVariants.row.fontSize}
-          >{`of ${tally.answerCount}`}</AppText>
-        </Ring>
+          value={tally.correctCount}
+          caption={tally.answerCount > 0 ? `of ${tally.answerCount}` : "answers"}
+        />
       </View>
       <AppText role="heading" variant="title" isCentered style={styles.headline}>
         {headline}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Message } from "@/components/layout/Message";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useProgress } from "@/progress/useProgress";
@@ -53,12 +53,12 @@ export function ReviewOverview({
       </ScreenBody>
       <ScreenFooter>
         {hasDueItems ? (
-          <ActionButton
+          <AppButton
             label="Start"
             onPress={() => onStart(dueEntries.map(({ itemKey }) => itemKey))}
           />
         ) : (
-          <ActionButton label="Deal some fresh hands" onPress={() => openPath("/endless")} />
+          <AppButton label="Deal some fresh hands" onPress={() => openPath("/endless")} />
         )}
       </ScreenFooter>
     </Screen>

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { PlusGate } from "@/navigation/PlusGate";
 import { Quiz } from "../drill/Quiz";
 import { Summary } from "../results/Summary";
@@ -27,7 +27,7 @@ export function ReviewScreen(): ReactNode {
         <Summary
           title={TITLE}
           results={results}
-          footer={<ActionButton label="Done" onPress={() => setItemKeys(null)} />}
+          footer={<AppButton label="Done" onPress={() => setItemKeys(null)} />}
         />
       )}
     />

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useHasPlus } from "@/billing/useEntitlement";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { Meter } from "@/components/ui/Meter";
 import { Row } from "@/components/ui/Row";
 import { RowSection } from "@/components/ui/Section";
@@ -58,7 +58,7 @@ export function RoomScreen({ room }: { room: Room }): ReactNode {
       </ScreenBody>
       {nextLesson && (
         <ScreenFooter>
-          <ActionButton
+          <AppButton
             label={completedCount === 0 ? "Start the first lesson" : "Continue"}
             onPress={() => openPath(getLessonPath(nextLesson.id))}
           />

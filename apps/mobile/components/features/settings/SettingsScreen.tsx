@@ -11,7 +11,7 @@ import { useToast } from "@/components/ui/Toast";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useProgressStore } from "@/progress/useProgress";
 import { useColors } from "@/theme/AppThemeProvider";
-import { openTerms } from "../paywall/openTerms";
+import { useOpenTerms } from "../paywall/useOpenTerms";
 import { ConventionsAdvice } from "../reference/ConventionsAdvice";
 import { DisplaySections } from "./DisplaySections";
 import { PlusSection } from "./PlusSection";
@@ -20,6 +20,7 @@ export function SettingsScreen(): ReactNode {
   const colors = useColors();
   const { goBack, openPath } = useAppNavigation();
   const progressStore = useProgressStore();
+  const openTerms = useOpenTerms();
   const setToast = useToast();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
 

@@ -38,6 +38,6 @@ export function BoardScoresView({ boardScores }: { boardScores: BoardScores }): 
 }
 
 const styles = StyleSheet.create({
-  panel: { width: 240, gap: spacing.xs },
+  panel: { width: 260, gap: spacing.xs },
   row: { flexDirection: "row", justifyContent: "space-between" },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { Compass, getEdgeSeat, type TableEdge } from "./Compass";
 import { HandPanel } from "./HandPanel";
 import { HandView } from "./HandView";
@@ -43,6 +44,7 @@ export function DealTable({
   cardOutlines,
 }: DealTableProps): ReactNode {
   const colors = useColors();
+  const { isShort } = useViewport();
   const learnerSeat = getLearnerSeat(diagram);
   const isFaceUp = (seat: Seat): boolean => isRevealed || diagram.visibleSeats.includes(seat);
   const hasSidePanel =
@@ -51,7 +53,13 @@ export function DealTable({
   function renderSeat(seat: Seat, edge: TableEdge): ReactNode {
     const role = getSeatRole(seat, learnerSeat, diagram.declarer);
     if (!isFaceUp(seat))
-      return <SeatMarker seat={seat} caption={role} hasCardBacks={isOpeningLead(diagram)} />;
+      return (
+        <SeatMarker
+          seat={seat}
+          caption={isShort && edge === "top" ? undefined : role}
+          hasCardBacks={isOpeningLead(diagram)}
+        />
+      );
 
     const hand = frame.hands[seat];
     const label = role ? `${SEAT_NAMES[seat]} · ${role}` : SEAT_NAMES[seat];
@@ -98,7 +106,7 @@ export function DealTable({
       {(choice || isRevealed || frame.trick.cards.length > 0) && (
         <TrickView
           trick={frame.trick}
-          scale={hasSidePanel ? "small" : "medium"}
+          scale={hasSidePanel || isShort ? "small" : "medium"}
           bottomSeat={learnerSeat}
           pendingSeat={frame.seatToPlay}
           cardOutlines={cardOutlines}

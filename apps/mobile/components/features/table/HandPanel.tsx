@@ -24,7 +24,7 @@ interface HandPanelProps {
 }
 
 /** Returns one suit of a hand, such as "♠ K 10 4". */
-export function formatHolding(hand: Hand, suit: Suit): string {
+function formatHolding(hand: Hand, suit: Suit): string {
   const ranks = getSuitCards(hand, suit).map((card) => formatRank(getRank(card)));
   return `${SUIT_SYMBOLS[suit]} ${ranks.join(" ") || "—"}`;
 }

@@ -55,7 +55,7 @@ export function HandView({
 const styles = StyleSheet.create({
   badge: {
     position: "absolute",
-    top: -6,
+    top: -8,
     right: -1,
     width: 18,
     height: 18,

@@ -2,36 +2,22 @@ import type { ReactNode } from "react";
 import { Message } from "@/components/layout/Message";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
+import { FigureRing } from "@/components/ui/FigureRing";
 import { Panel } from "@/components/ui/Panel";
-import { Ring } from "@/components/ui/Ring";
 import { Row } from "@/components/ui/Row";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useProgress } from "@/progress/useProgress";
 import { formatMonthAndDay, formatPercent } from "@/text/format";
-import { spacing, textVariants } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 
 export function TimedStart({ onStart }: { onStart: () => void }): ReactNode {
   const { goBack } = useAppNavigation();
   const { timedBest } = useProgress();
   const dial = (
-    <Ring
-      label="90 seconds"
-      size={156}
-      tint="orange"
-      fraction={1}
-      initialFraction={0}
-      durationMs={500}
-    >
-      <AppText variant="display" fixedSize={textVariants.display.fontSize}>
-        90
-      </AppText>
-      <AppText isSecondary fixedSize={textVariants.row.fontSize}>
-        seconds
-      </AppText>
-    </Ring>
+    <FigureRing label="90 seconds" tint="orange" fraction={1} value={90} caption="seconds" />
   );
   return (
     <Screen>
@@ -56,7 +42,7 @@ export function TimedStart({ onStart }: { onStart: () => void }): ReactNode {
         </Panel>
       </ScreenBody>
       <ScreenFooter>
-        <ActionButton label="Start" onPress={onStart} />
+        <AppButton label="Start" onPress={onStart} />
       </ScreenFooter>
     </Screen>
   );

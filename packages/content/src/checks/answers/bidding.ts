@@ -63,7 +63,7 @@ export function findTargetContract(
   item: ChoiceItem,
   { partnerPoints, partnerLengths = {} }: AssertionOf<"targetContract">,
 ): string {
-  const { points, lengths } = engine.getHandProfile(getShownCards(item));
+  const { points, lengths } = engine.getHandMetrics(getShownCards(item));
   const category = engine.getTargetCategory(points + partnerPoints);
   if (item.options.includes(category)) return category;
 

@@ -53,7 +53,7 @@ export function findFitSuit(item: ChoiceItem, partnerLengths: Partial<engine.Sui
 }
 
 export function describePointsAndBalance(item: ChoiceItem): string {
-  const { points, lengths } = engine.getHandProfile(getShownCards(item));
+  const { points, lengths } = engine.getHandMetrics(getShownCards(item));
   return `${points} points, ${engine.isBalanced(lengths) ? "balanced" : "unbalanced"}`;
 }
 

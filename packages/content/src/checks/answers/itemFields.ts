@@ -25,5 +25,5 @@ export function getShownCards(item: ChoiceItem, suit?: engine.Suit): engine.Hand
 }
 
 export function getShownLengths(item: ChoiceItem): engine.SuitLengths {
-  return engine.getHandProfile(getShownCards(item)).lengths;
+  return engine.getHandMetrics(getShownCards(item)).lengths;
 }

@@ -9,7 +9,7 @@ import { Touchable } from "./Touchable";
 
 type Emphasis = "primary" | "secondary" | "destructive";
 
-export interface ActionButtonProps {
+export interface AppButtonProps {
   readonly label: string;
   readonly onPress: () => void;
   readonly emphasis?: Emphasis;
@@ -26,7 +26,7 @@ function getButtonTint(emphasis: Emphasis, colors: Palette): Tint {
   return { foreground: colors.onPrimary, background: colors.primary };
 }
 
-export function ActionButton({
+export function AppButton({
   label,
   onPress,
   emphasis = "primary",
@@ -34,7 +34,7 @@ export function ActionButton({
   isDisabled = false,
   isBusy = false,
   style,
-}: ActionButtonProps): ReactNode {
+}: AppButtonProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = getButtonTint(emphasis, colors);
   const borderColor = emphasis === "secondary" ? colors.strongBorder : background;

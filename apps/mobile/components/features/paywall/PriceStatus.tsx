@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { Panel } from "@/components/ui/Panel";
+import { useColors } from "@/theme/AppThemeProvider";
+import { spacing } from "@/theme/tokens";
+import { STORE_NOTICES } from "./storeNotices";
+
+/** Stands in for the plans while their prices load, or after they fail to. */
+export function PriceStatus({ isLoading }: { isLoading: boolean }): ReactNode {
+  const colors = useColors();
+  return (
+    <Panel style={styles.panel}>
+      {isLoading ? (
+        <ActivityIndicator aria-label="Please wait" size="large" color={colors.secondaryText} />
+      ) : (
+        <Icon name="cloud-offline-outline" size={36} />
+      )}
+      <AppText variant="subheading" isCentered>
+        {isLoading ? "Loading prices…" : "Prices are unavailable"}
+      </AppText>
+      <AppText variant="row" isSecondary isCentered>
+        {isLoading ? "They come straight from the store." : STORE_NOTICES.StoreUnreachable.message}
+      </AppText>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { minHeight: 220, alignItems: "center", justifyContent: "center", gap: spacing.sm },
+});

@@ -1,0 +1,27 @@
+import type { ReactNode } from "react";
+import type { TintName } from "@/theme/palettes";
+import { textVariants } from "@/theme/tokens";
+import { AppText } from "./AppText";
+import { Ring } from "./Ring";
+
+interface FigureRingProps {
+  readonly label: string;
+  readonly tint: TintName;
+  readonly fraction: number;
+  readonly value: number;
+  readonly caption: string;
+}
+
+/** A screen's main figure, in a ring that fills on mount. */
+export function FigureRing({ value, caption, ...ringProps }: FigureRingProps): ReactNode {
+  return (
+    <Ring {...ringProps} size={156} initialFraction={0} durationMs={500}>
+      <AppText variant="display" fixedSize={textVariants.display.fontSize}>
+        {value}
+      </AppText>
+      <AppText isSecondary fixedSize={textVariants.row.fontSize}>
+        {caption}
+      </AppText>
+    </Ring>
+  );
+}
