@@ -10,6 +10,7 @@ const TAP_INTERVAL_MS = 400;
 const FRAME_MS = 16;
 const SCROLL_THROTTLE_MS = 50;
 const SWIPE_STEP_COUNT = 8;
+const SWIPE_HOLD_MS = 200;
 
 /**
  * Operates the preview as a learner does, by touch and by accessible name. With a paused clock,
@@ -79,6 +80,8 @@ export class AppDriver {
         touchPoints: [{ x: startX + ((endX - startX) * step) / SWIPE_STEP_COUNT, y: 300 }],
       });
     }
+    // Lifting a moving finger starts a fling, and Chromium discards the tap that interrupts one.
+    await this.page.waitForTimeout(SWIPE_HOLD_MS);
     await this.session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   }
 

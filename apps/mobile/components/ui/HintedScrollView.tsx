@@ -1,4 +1,3 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
@@ -8,8 +7,8 @@ import { Icon } from "./Icon";
 interface HintedScrollViewProps {
   readonly style?: StyleProp<ViewStyle>;
   readonly contentStyle?: StyleProp<ViewStyle>;
-  /** The color behind the content, into which a cut edge fades. */
-  readonly fadeColor: string;
+  /** The background of the strip that holds the arrow. */
+  readonly hintColor: string;
   /** Keeps the end of overflowing content in view, instead of its start. */
   readonly isAnchoredAtEnd?: boolean;
   readonly children: ReactNode;
@@ -18,11 +17,11 @@ interface HintedScrollViewProps {
 /** Overflow up to this height is only padding. */
 const OVERFLOW_TOLERANCE = spacing.md;
 
-/** A scroll view that fades out, with an arrow, while more content lies below. */
+/** A scroll view that shows an arrow at its edge while more content lies below. */
 export function HintedScrollView({
   style,
   contentStyle,
-  fadeColor,
+  hintColor,
   isAnchoredAtEnd = false,
   children,
 }: HintedScrollViewProps): ReactNode {
@@ -55,13 +54,9 @@ export function HintedScrollView({
         {children}
       </ScrollView>
       {hasMoreBelow && (
-        <LinearGradient
-          colors={[`${fadeColor}00`, fadeColor]}
-          locations={[0, 0.6]}
-          style={styles.hint}
-        >
-          <Icon name="chevron-down" size={18} color={colors.text} />
-        </LinearGradient>
+        <View style={[styles.hint, { backgroundColor: hintColor, borderColor: colors.border }]}>
+          <Icon name="chevron-down" size={spacing.lg} color={colors.text} />
+        </View>
       )}
     </View>
   );
@@ -74,9 +69,9 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    height: spacing.xxl,
+    borderTopWidth: 1,
     alignItems: "center",
-    justifyContent: "flex-end",
+
     pointerEvents: "none",
   },
 });

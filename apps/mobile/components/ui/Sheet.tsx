@@ -59,7 +59,7 @@ export function Sheet({ header, children, footer, onSwipeDown, onSwipeUp }: Shee
         </View>
       </GestureDetector>
       {children && (
-        <HintedScrollView fadeColor={colors.surface} contentStyle={styles.content}>
+        <HintedScrollView hintColor={colors.surface} contentStyle={styles.content}>
           {children}
         </HintedScrollView>
       )}

@@ -20,7 +20,7 @@ export function CoachingCardView({ card }: { card: CoachingCard }): ReactNode {
   const { felt, surface } = useColors();
   return (
     <Panel style={styles.card}>
-      <HintedScrollView fadeColor={surface} style={styles.content} contentStyle={styles.content}>
+      <HintedScrollView hintColor={surface} style={styles.content} contentStyle={styles.content}>
         <View style={styles.picture}>
           <Glow center={felt.highlight} edge={felt.shade} originX="60%" />
           <TableInsetContext value={TABLE_INSET}>

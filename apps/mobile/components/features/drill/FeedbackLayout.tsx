@@ -101,7 +101,7 @@ export function FeedbackLayout({
           <HintedScrollView
             style={isExpanded && { flexShrink: 0, maxHeight: hasLimitedHeight ? "46%" : "56%" }}
             contentStyle={styles.tableContent}
-            fadeColor={colors.page}
+            hintColor={colors.page}
             isAnchoredAtEnd
           >
             {showsPrompt && (

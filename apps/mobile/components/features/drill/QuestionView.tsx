@@ -40,7 +40,7 @@ export function QuestionView({ item, onAnswer }: QuestionViewProps): ReactNode {
   const bottomInset = useSafeAreaInsets().bottom;
   return (
     <HintedScrollView
-      fadeColor={colors.page}
+      hintColor={colors.page}
       style={[styles.frame, { marginBottom: bottomInset }]}
       contentStyle={[styles.content, bottomInset === 0 && styles.padded]}
     >
