@@ -12,6 +12,7 @@ import { useViewport } from "@/theme/useViewport";
 import { CardFan } from "../table/CardFan";
 
 const ITEMS_PER_MINUTE = 2;
+const FAN_CARD_WIDTH_FRACTION = 0.15;
 
 function describeSession(
   { itemKeys, dueCount, unseenCount }: DailySession,
@@ -30,7 +31,7 @@ function describeSession(
 export function DailyCard({ session }: { session: DailySession }): ReactNode {
   const { hero, cardFace, cardInk } = useColors();
   const { openPath } = useAppNavigation();
-  const { isNarrow, hasLargeText } = useViewport();
+  const { columnWidth, isNarrow, hasLargeText } = useViewport();
   const description = describeSession(session, !isNarrow);
   return (
     <TouchablePanel
@@ -52,13 +53,24 @@ export function DailyCard({ session }: { session: DailySession }): ReactNode {
           </AppText>
         </View>
       </View>
-      {!hasLargeText && <CardFan cards={["SA", "HQ", "CJ"]} cardWidth={isNarrow ? 44 : 60} />}
+      {!hasLargeText && (
+        <CardFan
+          cards={["SA", "HQ", "CJ"]}
+          cardWidth={Math.round(columnWidth * FAN_CARD_WIDTH_FRACTION)}
+        />
+      )}
     </TouchablePanel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: spacing.xs, overflow: "hidden" },
+  card: {
+    flexGrow: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    overflow: "hidden",
+  },
   text: { flex: 1, alignItems: "flex-start" },
   start: {
     minHeight: layout.minTouchSize,

@@ -104,5 +104,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radius.round,
   },
-  rooms: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  rooms: {
+    flexGrow: 2,
+    alignContent: "stretch",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.sm,
+  },
 });

@@ -71,7 +71,12 @@ export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutPr
 }
 
 const styles = StyleSheet.create({
-  features: { gap: spacing.sm, marginVertical: spacing.xs },
+  features: {
+    flexGrow: 1,
+    justifyContent: "space-evenly",
+    gap: spacing.sm,
+    marginVertical: spacing.xs,
+  },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   text: { flex: 1 },
   links: {

@@ -19,7 +19,7 @@ interface RoomTileProps {
 
 export function RoomTile({ room, percent, style }: RoomTileProps): ReactNode {
   const { openPath } = useAppNavigation();
-  const { isNarrow } = useViewport();
+  const { isNarrow, isWide } = useViewport();
   const appearance = ROOM_APPEARANCES[room.id];
   return (
     <TouchablePanel
@@ -32,7 +32,7 @@ export function RoomTile({ room, percent, style }: RoomTileProps): ReactNode {
         <TintedIcon {...appearance} />
         <AppText variant="row" isSecondary>{`${percent}%`}</AppText>
       </View>
-      <View style={styles.text}>
+      <View style={isWide ? styles.lowText : styles.text}>
         <AppText variant={isNarrow ? "rowTitle" : "subheading"}>{room.title}</AppText>
         <AppText variant="detail" isSecondary>
           {room.subtitle}
@@ -45,6 +45,7 @@ export function RoomTile({ room, percent, style }: RoomTileProps): ReactNode {
 
 const styles = StyleSheet.create({
   tile: { gap: spacing.sm, paddingHorizontal: spacing.md },
-  topRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
   text: { flexGrow: 1 },
+  lowText: { flexGrow: 1, justifyContent: "flex-end" },
+  topRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 });
