@@ -19,7 +19,7 @@ export interface StorageStatus {
 export interface StorageControls {
   readonly status: StoreApi<StorageStatus>;
   /** Reads the stored document once. A failure is reported in `status`, never as a rejection. */
-  load(): Promise<void>;
+  loadDocument(): Promise<void>;
   /** Moves an unreadable document to a backup key, then loads the initial state. */
   archiveDocument(now: Date): Promise<void>;
   retryWrite(): Promise<void>;
@@ -49,7 +49,7 @@ export function createPersistedStore<State extends object>(
     },
     setItem(_, value) {
       // A write before a successful read would replace the stored document with the initial state.
-      if (status.getState().loadState === "ready") writeQueue.enqueue(value.state);
+      if (status.getState().loadState === "ready") writeQueue.enqueueWrite(value.state);
     },
     removeItem: () => AsyncStorage.removeItem(key),
   };
@@ -67,7 +67,7 @@ export function createPersistedStore<State extends object>(
     }),
   );
 
-  async function load(): Promise<void> {
+  async function loadDocument(): Promise<void> {
     if (status.getState().loadState !== "ready") await state.persist.rehydrate();
   }
 
@@ -79,11 +79,11 @@ export function createPersistedStore<State extends object>(
       const text = await AsyncStorage.getItem(key);
       if (text !== null) await AsyncStorage.setItem(`${key}.backup.${now.toISOString()}`, text);
       await AsyncStorage.removeItem(key);
-      await load();
+      await loadDocument();
     } catch {
       status.setState({ loadState: "archiveFailed" });
     }
   }
 
-  return { state, status, load, archiveDocument, retryWrite: writeQueue.flush };
+  return { state, status, loadDocument, archiveDocument, retryWrite: writeQueue.flushWrites };
 }

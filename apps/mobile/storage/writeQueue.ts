@@ -1,9 +1,9 @@
 export const WRITE_RETRY_DELAY_MS = 5000;
 
 export interface WriteQueue<State> {
-  enqueue(state: State): void;
+  enqueueWrite(state: State): void;
   /** Writes the pending state now, without waiting for the retry delay. */
-  flush(): Promise<void>;
+  flushWrites(): Promise<void>;
 }
 
 /**
@@ -18,7 +18,7 @@ export function createWriteQueue<State extends object>(
   let isWriting = false;
   let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
-  async function flush(): Promise<void> {
+  async function flushWrites(): Promise<void> {
     if (isWriting) return;
     clearTimeout(retryTimeoutId);
     isWriting = true;
@@ -30,7 +30,7 @@ export function createWriteQueue<State extends object>(
       }
       onSettled(false);
     } catch {
-      retryTimeoutId = setTimeout(flush, WRITE_RETRY_DELAY_MS);
+      retryTimeoutId = setTimeout(flushWrites, WRITE_RETRY_DELAY_MS);
       onSettled(true);
     } finally {
       isWriting = false;
@@ -38,10 +38,10 @@ export function createWriteQueue<State extends object>(
   }
 
   return {
-    enqueue(state) {
+    enqueueWrite(state) {
       pendingState = state;
-      void flush();
+      void flushWrites();
     },
-    flush,
+    flushWrites,
   };
 }

@@ -36,7 +36,7 @@ export function HintedScrollView({
     setHasMoreBelow(overflowHeight - offsetY > OVERFLOW_TOLERANCE);
     const isResize = change.offsetY === undefined;
     if (isResize && isAnchoredAtEnd && overflowHeight > 0) {
-      scrollRef.current?.scrollTo({ y: overflowHeight, animated: false });
+      scrollRef.current?.scrollToEnd({ animated: false });
     }
   }
 

@@ -9,7 +9,7 @@ export function flushStorageCalls(): Promise<void> {
 /** Creates and loads the three stores, as a launch does. Does not wait for a read that hangs. */
 export async function launchStores(): Promise<AppStores> {
   const stores = createAppStores();
-  for (const store of Object.values(stores)) void store.load();
+  for (const store of Object.values(stores)) void store.loadDocument();
   await flushStorageCalls();
   return stores;
 }

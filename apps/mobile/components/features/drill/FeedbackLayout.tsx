@@ -6,6 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { ButtonPair } from "@/components/ui/ButtonPair";
 import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { IconButton } from "@/components/ui/IconButton";
+import { Panel } from "@/components/ui/Panel";
 import { Sheet } from "@/components/ui/Sheet";
 import { TextButton } from "@/components/ui/TextButton";
 import { useAndroidBack } from "@/navigation/useAndroidBack";
@@ -105,9 +106,11 @@ export function FeedbackLayout({
             isAnchoredAtEnd
           >
             {showsPrompt && (
-              <AppText variant={isShort ? "rowTitle" : "button"} isCentered style={styles.prompt}>
-                {item.prompt}
-              </AppText>
+              <Panel style={[styles.prompt, { backgroundColor: colors.tablePanel }]}>
+                <AppText variant={isShort ? "rowTitle" : "button"} isCentered>
+                  {item.prompt}
+                </AppText>
+              </Panel>
             )}
             {table}
           </HintedScrollView>
@@ -141,6 +144,6 @@ const styles = StyleSheet.create({
   spacer: { flexGrow: 1 },
   shrinkable: { flexShrink: 1 },
   tableContent: { gap: spacing.md, paddingVertical: spacing.sm },
-  prompt: { paddingHorizontal: layout.pageMargin },
+  prompt: { marginHorizontal: layout.pageMargin, padding: spacing.sm },
   header: { flexDirection: "row", alignItems: "center" },
 });

@@ -23,7 +23,7 @@ export function LaunchGate({
   const isSettled = areFontsSettled && !loadingStore;
 
   useEffect(() => {
-    for (const { store } of stores) void store.load();
+    for (const { store } of stores) void store.loadDocument();
   }, [stores]);
   useEffect(() => {
     // The retry timer does not run in the background, where the system may terminate the app.

@@ -41,7 +41,7 @@ export function StorageFailureScreen({ name, store }: NamedStore): ReactNode {
   if (failure === "loading" || failure === "ready") return null;
   return (
     <MessageScreen icon="save-outline" tint="orange" {...describeFailure(failure, name)}>
-      <AppButton label="Try again" onPress={store.load} />
+      <AppButton label="Try again" onPress={store.loadDocument} />
       {failure !== "readFailed" && (
         <AppButton label="Start fresh" emphasis="secondary" onPress={() => setIsConfirming(true)} />
       )}
