@@ -24,7 +24,7 @@ describe.each<[string, (billing: Billing) => Promise<unknown>]>([
   test("rejects as StoreUnreachable when the native module is not linked", async () => {
     const billing = createStoreBilling({
       getNow: () => NOW,
-      getCachedEntitlement: async () => null,
+      getCachedEntitlement: () => null,
     });
     await expect(callMethod(billing)).rejects.toMatchObject(UNREACHABLE_ERROR);
   });

@@ -18,7 +18,7 @@ import { unavailableBilling } from "./unavailableBilling";
 export interface StoreBillingDependencies {
   readonly getNow: () => Date;
   /** Lets a cached lifetime plan survive a store query that omits it. */
-  readonly getCachedEntitlement: () => Promise<Entitlement | null>;
+  readonly getCachedEntitlement: () => Entitlement | null;
 }
 
 /** `Billing` on the App Store or Google Play. */
@@ -52,13 +52,13 @@ export function createBillingAdapter(
       purchases,
       // Play's only signal of a refund is that a successful online query omits the purchase.
       isOmissionRevocation: !store.listsRevokedPurchases,
-      cachedEntitlement: await getCachedEntitlement(),
+      cachedEntitlement: getCachedEntitlement(),
       now: getNow(),
     });
   }
 
   async function purchase(productId: ProductId): Promise<Entitlement> {
-    const cachedEntitlement = await getCachedEntitlement();
+    const cachedEntitlement = getCachedEntitlement();
     const purchases = await purchaseProduct(store, queryPurchases, productId);
     const entitlement = deriveEntitlement({
       purchases,
@@ -79,7 +79,7 @@ export function createBillingAdapter(
   }
 
   async function openManagement(): Promise<void> {
-    const product = (await getCachedEntitlement())?.product;
+    const product = getCachedEntitlement()?.product;
     const isSubscription = product === "monthly" || product === "yearly";
     await store.openManagement(isSubscription ? SKUS[product] : null);
   }

@@ -32,7 +32,7 @@ export function createScriptedBilling(options: ScriptOptions = {}): {
   const store = createScriptedStore(options);
   const billing = createBillingAdapter(store, {
     getNow: () => NOW,
-    getCachedEntitlement: async () => (cachedProduct ? createEntitlement(cachedProduct) : null),
+    getCachedEntitlement: () => (cachedProduct ? createEntitlement(cachedProduct) : null),
   });
   return { billing, store };
 }
