@@ -73,13 +73,15 @@ export function buildReturningProgress(now: Date): Progress {
   return progress;
 }
 
+export const MISSED_HANDS_SEED = 11;
+
 /** Adds a missed hand for each of `dueOffsets`, which are days from `now`. */
 export function addMissedHands(
   progress: Progress,
   now: Date,
   dueOffsets: readonly number[],
 ): Progress {
-  const dealHand = createHandDealer(createSeededRandom(11));
+  const dealHand = createHandDealer(createSeededRandom(MISSED_HANDS_SEED));
   return dueOffsets.reduce((updatedProgress, dueOffset) => {
     const missedAt = dayjs(now)
       .add(dueOffset - 1, "day")

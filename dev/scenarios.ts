@@ -67,6 +67,13 @@ export const SCENARIOS: Readonly<Record<string, Scenario>> = {
   "review-backlog": createProgressScenario((now) =>
     addMissedHands(EMPTY_PROGRESS, now, [...Array(200).fill(0), ...UPCOMING_DUE_OFFSETS]),
   ),
+  "review-final-stage": createProgressScenario((now) => {
+    const progress = addMissedHands(EMPTY_PROGRESS, now, [0]);
+    return {
+      ...progress,
+      reviewEntries: progress.reviewEntries.map((entry) => ({ ...entry, stage: 5 })),
+    };
+  }),
   "damaged-progress": () => AsyncStorage.setItem(PROGRESS_FORMAT.key, '{"version":1,"state":{"att'),
   "newer-format": () => AsyncStorage.setItem(PROGRESS_FORMAT.key, '{"version":99,"state":{}}'),
   "read-failure": createStorageFailureScenario("getItem"),

@@ -4,6 +4,7 @@ import { SETTINGS_FORMAT } from "@/settings/settingsFormat";
 import { findLowContrastTexts } from "../checks/contrast";
 import { findSmallControls, findUnlabeledControls } from "../checks/controls";
 import { findClippedTexts, findHorizontalOverflows } from "../checks/overflow";
+import { findOverlappingTexts } from "../checks/overlap";
 import { findBrokenWords, findSmallTexts } from "../checks/text";
 import type { AppDriver } from "../support/AppDriver";
 import {
@@ -42,6 +43,7 @@ const CHECKS = [
   findBrokenWords,
   findClippedTexts,
   findHorizontalOverflows,
+  findOverlappingTexts,
   findLowContrastTexts,
 ];
 

@@ -2,6 +2,7 @@ import { expect, type Page, test } from "@playwright/test";
 import { findLowContrastTexts } from "./contrast";
 import { findSmallControls, findUnlabeledControls } from "./controls";
 import { findClippedTexts, findHorizontalOverflows } from "./overflow";
+import { findOverlappingTexts } from "./overlap";
 import { findBrokenWords, findSmallTexts } from "./text";
 
 interface CheckExamples {
@@ -81,6 +82,15 @@ const EXAMPLES: readonly CheckExamples[] = [
     },
     valid: {
       "text that scrolls into view": `<p style="height: 40px; overflow-y: auto">${THREE_LINES}</p>`,
+    },
+  },
+  {
+    findViolations: findOverlappingTexts,
+    invalid: { "a word over another": '<p><b style="position: absolute">Pass</b>Trump</p>' },
+    valid: {
+      "adjacent lines": `<p>${THREE_LINES}</p>`,
+      "a word under a filled box":
+        '<p><b style="position: absolute; background: white">Pass</b>Trump</p>',
     },
   },
   {

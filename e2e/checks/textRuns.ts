@@ -53,3 +53,35 @@ export function measureTextRuns(page: Page): Promise<JSHandle<TextRun[]>> {
     );
   });
 }
+
+/** Keeps only the rectangles whose center is on screen, and not under a fill or a gradient. */
+export async function measureExposedTextRuns(page: Page): Promise<JSHandle<TextRun[]>> {
+  const textRuns = await measureTextRuns(page);
+  return textRuns.evaluateHandle((runs): TextRun[] => {
+    function isFilled(layer: Element): boolean {
+      const { backgroundColor, backgroundImage } = getComputedStyle(layer);
+      return backgroundColor !== "rgba(0, 0, 0, 0)" || backgroundImage !== "none";
+    }
+
+    function isExposed(element: Element, { x, y, width, height }: DOMRect): boolean {
+      const layers = document.elementsFromPoint(
+        Math.floor(x + width / 2),
+        Math.floor(y + height / 2),
+      );
+      return layers.find((layer) => layer === element || isFilled(layer)) === element;
+    }
+
+    // Hit testing skips elements that ignore touches. A layered !important rule outranks the app's.
+    const hitTestStyle = document.head.appendChild(document.createElement("style"));
+    hitTestStyle.textContent = "@layer { * { pointer-events: auto !important; } }";
+    const exposedRuns = runs.map((run) => ({
+      ...run,
+      words: run.words.map(({ text, rects }) => ({
+        text,
+        rects: rects.filter((rect) => isExposed(run.element, rect)),
+      })),
+    }));
+    hitTestStyle.remove();
+    return exposedRuns;
+  });
+}

@@ -19,6 +19,11 @@ const SMALL_PHONE: Device = {
   viewport: { width: 320, height: 568 },
   insets: { top: 20, bottom: 0 },
 };
+/** With three-button navigation. Its safe area is just tall enough for the regular layouts. */
+const ANDROID_PHONE: Device = {
+  viewport: { width: 360, height: 780 },
+  insets: { top: 24, bottom: 48 },
+};
 const TABLET: Device = { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } };
 
 export const DEFAULT_PROFILE: DisplayProfile = { device: PHONE, colorScheme: "dark", fontScale: 1 };
@@ -26,6 +31,7 @@ export const DEFAULT_PROFILE: DisplayProfile = { device: PHONE, colorScheme: "da
 export const DISPLAY_PROFILES: readonly DisplayProfile[] = [
   DEFAULT_PROFILE,
   { device: PHONE, colorScheme: "light", fontScale: 1 },
+  { device: ANDROID_PHONE, colorScheme: "dark", fontScale: 1 },
   { device: PHONE, colorScheme: "dark", fontScale: 2 },
   { device: SMALL_PHONE, colorScheme: "dark", fontScale: 2 },
   { device: SMALL_PHONE, colorScheme: "dark", fontScale: 1 },

@@ -16,8 +16,8 @@ export function getItemUrl(item: Item): string {
   return `/?item=${encodeURIComponent(item.id)}`;
 }
 
-export function listEndlessItems(itemCount: number): Item[] {
-  const dealHand = createHandDealer(createSeededRandom(SEED));
+export function listEndlessItems(itemCount: number, seed = SEED): Item[] {
+  const dealHand = createHandDealer(createSeededRandom(seed));
   return Array.from({ length: itemCount }, () => dealHand("all", []));
 }
 

@@ -1,16 +1,22 @@
-import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+import {
+  ImpactFeedbackStyle,
+  impactAsync,
+  NotificationFeedbackType,
+  notificationAsync,
+} from "expo-haptics";
 import { useSettingsStore } from "./useSettings";
 
-const FEEDBACK_TYPES = {
-  correct: NotificationFeedbackType.Success,
-  incorrect: NotificationFeedbackType.Error,
-  illegal: NotificationFeedbackType.Warning,
+const HAPTICS = {
+  correct: () => notificationAsync(NotificationFeedbackType.Success),
+  incorrect: () => notificationAsync(NotificationFeedbackType.Error),
+  // On Android the Warning notification is nearly identical to Success.
+  illegal: () => impactAsync(ImpactFeedbackStyle.Heavy),
 };
 
 /** Returns a function that plays a haptic, unless the learner has turned haptics off. */
-export function useHaptics(): (event: keyof typeof FEEDBACK_TYPES) => void {
+export function useHaptics(): (event: keyof typeof HAPTICS) => void {
   const settingsStore = useSettingsStore();
   return (event) => {
-    if (settingsStore.getState().hasHaptics) void notificationAsync(FEEDBACK_TYPES[event]);
+    if (settingsStore.getState().hasHaptics) void HAPTICS[event]();
   };
 }

@@ -1,11 +1,18 @@
 import { type Card, describeCard, formatCard, isSameSide } from "@tenace/bridge-engine";
 import { getLearnerSeat, isOpeningLead, type PlayItem } from "@tenace/content";
+import { listIllegalCards } from "@tenace/content/test/answers";
 import { getElement, PLAY_ITEMS } from "@tenace/content/test/catalogItems";
 import { chooseAnswer } from "@tenace/dev/sampleProgress";
 import { screen } from "@testing-library/react-native";
 import { REPLAY_TRICK_MS } from "@/components/features/drill/useReplay";
 import { advanceTime } from "./device";
-import { FOLLOW_SUIT_ITEM, getMatch, ILLEGAL_CARD_LABEL, renderDueItem } from "./fixtures";
+import {
+  FOLLOW_SUIT_ITEM,
+  getMatch,
+  ILLEGAL_CARD_LABEL,
+  isDummyToPlay,
+  renderDueItem,
+} from "./fixtures";
 import { readStoredProgress } from "./renderApp";
 import { getAnswerLabel, getControl, tapControl, tapCorrectAnswer, tapWrongAnswer } from "./taps";
 
@@ -55,6 +62,18 @@ describe("before the answer", () => {
     expect(screen.queryByText(reason)).not.toBeOnTheScreen();
   });
 
+  test("an illegal card from dummy names dummy as the holder of the suit", async () => {
+    const item = getMatch(
+      PLAY_ITEMS.filter(isDummyToPlay),
+      (candidate) => listIllegalCards(candidate).length > 0,
+    );
+    await renderDueItem(item);
+
+    await tapControl(describeCard(getElement(listIllegalCards(item), 0)));
+
+    expect(screen.getByText(/^Dummy has a \w+, so you must play one/)).toBeOnTheScreen();
+  });
+
   test("an earlier trick can be viewed, but not played to", async () => {
     await renderDueItem(SECOND_TRICK_ITEM);
 
@@ -87,6 +106,16 @@ describe("after the answer", () => {
     await tapCorrectAnswer(SECOND_TRICK_ITEM);
 
     expect(screen.getAllByLabelText(FACE_UP_HAND_LABEL)).toHaveLength(4);
+  });
+
+  test("the full table repeats the auction", async () => {
+    const item = getMatch(PLAY_ITEMS, ({ diagram }) => isOpeningLead(diagram));
+    await renderDueItem(item);
+    await tapCorrectAnswer(item);
+
+    await tapControl("View table");
+
+    expect(screen.getByLabelText(/^Auction\./)).toBeOnTheScreen();
   });
 
   test("an equally good card is correct, and is the card shown", async () => {

@@ -18,6 +18,7 @@ import type { ReactTestRendererNode } from "react-test-renderer";
 import { AppProviders } from "@/AppProviders";
 import { CoachingCardView } from "@/components/features/coaching/CoachingCardView";
 import { DrillPlayer } from "@/components/features/drill/DrillPlayer";
+import { WORD_JOINER } from "@/text/lineBreaks";
 import { setWindowMetrics, waitUntilInteractive } from "./device";
 
 /** Markdown syntax, hand notation, "T" for a ten, and JavaScript values that leaked into text. */
@@ -63,7 +64,7 @@ function listTableProblems(illustration: Illustration): string[] {
 
 function listTextProblems(expectedMarkdown: string): string[] {
   const text = getRenderedText(screen.toJSON());
-  const unbrokenText = text.replace(/\s+/g, " ");
+  const unbrokenText = text.replace(/\s+/g, " ").replaceAll(WORD_JOINER, "");
   const missingLines = removeMarkup(expectedMarkdown)
     .split("\n")
     .filter((line) => !unbrokenText.includes(line));

@@ -3,7 +3,6 @@ import { CATALOG_ITEMS, getElement } from "@tenace/content/test/catalogItems";
 import { chooseAnswer } from "@tenace/dev/sampleProgress";
 import { createHandItem } from "@tenace/learning-engine";
 import { screen } from "@testing-library/react-native";
-import { AccessibilityInfo, Platform } from "react-native";
 import {
   FIRST_DECK,
   FIRST_DECK_PATH,
@@ -25,12 +24,6 @@ import {
 } from "./taps";
 
 const SPADE_OPENING = createHandItem("S:AKJ52 H:K4 D:Q73 C:T62");
-
-function getLatestAnnouncement(): string | undefined {
-  const method =
-    Platform.OS === "ios" ? "announceForAccessibilityWithOptions" : "announceForAccessibility";
-  return jest.mocked(AccessibilityInfo[method]).mock.lastCall?.[0];
-}
 
 describe("feedback", () => {
   test("gives the reason for the wrong option that was chosen", async () => {
@@ -141,32 +134,5 @@ describe("a bid item", () => {
 
     expect(screen.getByText("Correct")).toBeOnTheScreen();
     expect(screen.getByText(/weak (two|2)/i)).toBeOnTheScreen();
-  });
-});
-
-describe("a screen reader", () => {
-  test("hears a hand suit by suit", async () => {
-    await renderDueItem(SPADE_OPENING);
-
-    expect(screen.getByLabelText(/^Your hand/)).toHaveAccessibleName(
-      "Your hand: ace, king, jack, 5, 2 of spades. king, 4 of hearts. queen, 7, 3 of diamonds. 10, 6, 2 of clubs",
-    );
-  });
-
-  test("hears the question", async () => {
-    await renderDueItem(SPADE_OPENING);
-
-    expect(getLatestAnnouncement()).toBe("What is your opening bid?");
-  });
-
-  test.each([
-    ["1 spade", "Correct. You chose 1 spade"],
-    ["1 notrump", "Incorrect. You chose 1 notrump"],
-  ])("hears the verdict on %s", async (label, announcement) => {
-    await renderDueItem(SPADE_OPENING);
-
-    await tapControl(label);
-
-    expect(getLatestAnnouncement()).toBe(announcement);
   });
 });

@@ -2,6 +2,8 @@
 import {
   describeCard,
   getHandMetrics,
+  getPartner,
+  getSeatToPlay,
   getSuit,
   type HandMetrics,
   parseHand,
@@ -10,10 +12,12 @@ import { createSeededRandom } from "@tenace/bridge-engine/test/seededRandom";
 import {
   type BidItem,
   findItemQuiz,
+  getDiagramPosition,
   type Item,
   type Lesson,
   listLinkedTermIds,
   listRoomLessons,
+  type PlayItem,
 } from "@tenace/content";
 import { listIllegalCards } from "@tenace/content/test/answers";
 import {
@@ -47,9 +51,14 @@ export const GLOSSARY_LINK_ITEM = getMatch(
 /** A play item in which the learner must follow to a club, and holds other suits too. */
 export const FOLLOW_SUIT_ITEM = getMatch(
   PLAY_ITEMS,
-  (item) => getSuit(item.answer) === "C" && listIllegalCards(item).length > 0,
+  (item) =>
+    getSuit(item.answer) === "C" && listIllegalCards(item).length > 0 && !isDummyToPlay(item),
 );
 export const ILLEGAL_CARD_LABEL = describeCard(getElement(listIllegalCards(FOLLOW_SUIT_ITEM), 0));
+
+export function isDummyToPlay({ diagram }: PlayItem): boolean {
+  return getSeatToPlay(getDiagramPosition(diagram)) === getPartner(diagram.declarer);
+}
 
 /** Returns the first of `values` that satisfies `isMatch`, and throws when there is none. */
 export function getMatch<Value>(

@@ -150,7 +150,7 @@ describe("a purchase", () => {
   test.each([
     { storeBehavior: "cancel", message: /^Cancelled/ },
     { storeBehavior: "decline", message: /declined/ },
-    { storeBehavior: "pending", message: /waiting for approval/ },
+
     { storeBehavior: "unreachable", message: "Store unreachable, try again" },
   ] as const)(
     "with the outcome $storeBehavior stays on the Paywall and changes nothing",
@@ -169,6 +169,16 @@ describe("a purchase", () => {
       expect(await readStoredEntitlement()).toEqual(cachedEntitlement);
     },
   );
+
+  test("that is pending awaits approval instead of offering the plans again", async () => {
+    await renderPaywall({ storeBehavior: "pending" });
+
+    await tapControl("Subscribe");
+
+    expect(screen.getByText(/waiting for approval/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Subscribe")).not.toBeOnTheScreen();
+    expect(await readStoredEntitlement()).toMatchObject({ active: false });
+  });
 
   test("that is pending unlocks when the approval arrives", async () => {
     const app = await renderPaywall({ storeBehavior: "pending" });

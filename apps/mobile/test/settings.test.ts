@@ -2,7 +2,7 @@ import { buildReturningProgress } from "@tenace/dev/sampleProgress";
 import { createHandItem, EMPTY_PROGRESS } from "@tenace/learning-engine";
 import { GENERATED_HAND } from "@tenace/learning-engine/test/builders";
 import { screen, within } from "@testing-library/react-native";
-import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+import { impactAsync, NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import { StatusBar, StyleSheet, useColorScheme } from "react-native";
 import { FOLLOW_SUIT_ITEM, ILLEGAL_CARD_LABEL, renderDueItem } from "./fixtures";
 import { LAUNCH_TIME, readStoredProgress, renderApp } from "./renderApp";
@@ -75,18 +75,25 @@ describe("suits", () => {
 });
 
 describe("haptics", () => {
-  const { Success, Warning, Error: Failure } = NotificationFeedbackType;
+  const { Success, Error: Failure } = NotificationFeedbackType;
 
   test.each([
     { card: "a correct card", label: getAnswerLabel(FOLLOW_SUIT_ITEM, true), type: Success },
     { card: "a wrong card", label: getAnswerLabel(FOLLOW_SUIT_ITEM, false), type: Failure },
-    { card: "an illegal card", label: ILLEGAL_CARD_LABEL, type: Warning },
   ])("mark $card as $type", async ({ label, type }) => {
     await renderDueItem(FOLLOW_SUIT_ITEM);
 
     await tapControl(label);
 
     expect(jest.mocked(notificationAsync).mock.calls).toEqual([[type]]);
+  });
+
+  test("mark an illegal card with one impact", async () => {
+    await renderDueItem(FOLLOW_SUIT_ITEM);
+
+    await tapControl(ILLEGAL_CARD_LABEL);
+
+    expect(impactAsync).toHaveBeenCalledTimes(1);
   });
 
   test("stop when that setting is off", async () => {
@@ -100,6 +107,7 @@ describe("haptics", () => {
 
     expect(screen.getByText("Correct")).toBeOnTheScreen();
     expect(notificationAsync).not.toHaveBeenCalled();
+    expect(impactAsync).not.toHaveBeenCalled();
   });
 });
 

@@ -14,6 +14,7 @@ jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
+  impactAsync: jest.fn(async () => {}),
   notificationAsync: jest.fn(async () => {}),
 }));
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => {}) }));

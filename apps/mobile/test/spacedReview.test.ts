@@ -6,7 +6,7 @@ import {
   listItemIds,
 } from "@tenace/content/test/catalogItems";
 import { addMissedHands } from "@tenace/dev/sampleProgress";
-import { EMPTY_PROGRESS } from "@tenace/learning-engine";
+import { createHandItem, EMPTY_PROGRESS } from "@tenace/learning-engine";
 import {
   createMiss,
   createMisses,
@@ -101,6 +101,30 @@ describe("the Review screen", () => {
     test("forecasts the others", () => {
       expect(screen.getByText("4 not yet due")).toBeOnTheScreen();
       expect(screen.getByLabelText("Friday: 3 due")).toBeOnTheScreen();
+    });
+  });
+
+  describe("after a round of ten, with twelve items due", () => {
+    const progress = addMissedHands(EMPTY_PROGRESS, LAUNCH_TIME, Array(12).fill(0));
+    const items = progress.reviewEntries.map(({ itemKey }) => createHandItem(itemKey));
+
+    beforeEach(async () => {
+      await renderApp({ url: "/review", plan: "yearly", progress });
+      await tapControl("Start");
+      await answerItems(items.slice(0, 10));
+    });
+
+    test("keeps the other two for later", async () => {
+      await tapControl("Done");
+
+      expect(screen.getByText("2 items due")).toBeOnTheScreen();
+    });
+
+    test("asks the other two in the next round", async () => {
+      await tapControl("Next round");
+      await answerItems(items.slice(10));
+
+      expect(screen.getByText("All caught up")).toBeOnTheScreen();
     });
   });
 

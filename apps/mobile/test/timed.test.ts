@@ -4,6 +4,7 @@ import type { TimedBest } from "@tenace/learning-engine";
 import { createTimestamp, YESTERDAY } from "@tenace/learning-engine/test/builders";
 import { screen } from "@testing-library/react-native";
 import { BRIEF_FEEDBACK_MS } from "@/components/features/drill/BriefFeedback";
+import { joinNumberGroups } from "@/text/lineBreaks";
 import { advanceTime, setAppState, suspendAndResume } from "./device";
 import { getTimeAfterLaunch, listTimedItems } from "./fixtures";
 import { readStoredProgress, renderApp, type TestApp } from "./renderApp";
@@ -99,7 +100,9 @@ describe("the results", () => {
 
     await tapControl("Close");
 
-    expect(screen.getByText(removeInlineMarkup(FIRST_RUN_ITEM.explanation))).toBeOnTheScreen();
+    expect(
+      screen.getByText(joinNumberGroups(removeInlineMarkup(FIRST_RUN_ITEM.explanation))),
+    ).toBeOnTheScreen();
   });
 
   test("never count a score of 0 as a best", async () => {

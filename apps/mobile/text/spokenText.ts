@@ -8,7 +8,8 @@ import {
 } from "@tenace/bridge-engine";
 
 const BID_PATTERN = /\b([1-7])([♠♥♦♣]|NT)/g;
-const HOLDING_PATTERN = /([♠♥♦♣])((?:10|[AKQJ2-9])+|—)?/g;
+/** A no-break space may separate the ranks. */
+const HOLDING_PATTERN = /([♠♥♦♣])((?:10|[AKQJ2-9])+(?:\u00a0(?:10|[AKQJ2-9])\b)*|—)?/g;
 const RANK_PATTERN = /10|[AKQJ2-9]/g;
 
 export function findSymbolSuit(symbol: string): Suit | undefined {

@@ -9,10 +9,11 @@ export const layout = {
   /** Wider windows show a centered column. */
   maxColumnWidth: 640,
   /** Text is this much larger in the column. */
-  wideTextScale: 1.2,
-  /** Narrower or shorter windows get tighter layouts. */
+  wideTextScale: 1.3,
+  /** Narrower or shorter safe areas get tighter layouts. */
   narrowWidth: 360,
   shortHeight: 700,
+  veryShortHeight: 600,
 } as const;
 
 /** One family a weight: Android drops a runtime-loaded font when `fontWeight` is set. */

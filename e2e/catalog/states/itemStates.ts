@@ -101,7 +101,7 @@ const FOUR_COLOR_STATES = [
 
 export const ITEM_STATES: readonly ScreenState[] = [
   ...Object.entries(SAMPLE_ITEMS).flatMap(([name, item]) => createItemStates(name, item)),
-  ...createCorrectAnswerStates("choice", CHOICE_ITEM),
+  ...createCorrectAnswerStates("choice", findMaximum(CHOICE_ITEMS, ILLUSTRATION_SIZES.trick)),
   ...createCorrectAnswerStates("bid", BID_ITEM),
   ...createCorrectAnswerStates("play", PLAY_ITEM),
   ...FOUR_COLOR_STATES,

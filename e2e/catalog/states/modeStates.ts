@@ -1,4 +1,5 @@
 import { getElement } from "@tenace/content/test/catalogItems";
+import { MISSED_HANDS_SEED } from "@tenace/dev/sampleProgress";
 import { TIMED_DURATION_MS } from "@tenace/learning-engine";
 import {
   FIRST_DAILY_ITEMS,
@@ -25,6 +26,7 @@ const ONE_DUE_ITEM_STEPS = [
   tapInDevMenu("Next day"),
   "Mistake review, 1 due",
 ];
+const MISSED_HANDS = listEndlessItems(10, MISSED_HANDS_SEED);
 const BACKLOG_URL = "/review?scenario=subscriber,review-backlog";
 
 const FIRST_TIMED_URL = `/timed?scenario=subscriber&seed=${SEED}`;
@@ -95,6 +97,18 @@ export const MODE_STATES: readonly ScreenState[] = [
     url: ENDLESS_URL,
     steps: [...ONE_DUE_ITEM_STEPS, "Start", answerCorrectly(FIRST_HAND)],
     expectedText: /^Stage 1 of 5/,
+  },
+  {
+    name: "review-retired",
+    url: "/review?scenario=subscriber,review-final-stage",
+    steps: ["Start", answerCorrectly(getElement(MISSED_HANDS, 0))],
+    expectedText: /retired from review/,
+  },
+  {
+    name: "review-round-summary",
+    url: BACKLOG_URL,
+    steps: ["Start", answerItems(MISSED_HANDS, { missCount: 2 })],
+    expectedText: "8 of 10 correct",
   },
   {
     name: "review-summary",

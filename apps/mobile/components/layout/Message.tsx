@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { type IconAppearance, TintedIcon } from "@/components/ui/TintedIcon";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { spacing } from "@/theme/tokens";
 import { Screen, ScreenBody, ScreenFooter } from "./Screen";
 
@@ -37,6 +38,7 @@ export function MessageScreen({
   detail,
   children,
 }: MessageText & IconAppearance & { children: ReactNode }): ReactNode {
+  useAnnouncement(`${title}. ${detail}`);
   return (
     <Screen>
       <ScreenBody>

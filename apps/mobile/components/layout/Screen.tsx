@@ -1,3 +1,4 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { NavigationContext } from "expo-router/react-navigation";
 import { type ReactNode, use, useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -62,9 +63,13 @@ export function ScreenBody({
 }
 
 export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+  const { page } = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>{children}</View>
+    <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>
+      <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />
+      {children}
+    </View>
   );
 }
 
@@ -72,5 +77,14 @@ const styles = StyleSheet.create({
   page: { flex: 1, overflow: "hidden" },
   column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: layout.maxColumnWidth },
   body: { flexGrow: 1, paddingHorizontal: layout.pageMargin, paddingTop: spacing.sm },
+  // Lies over the end padding of `ScreenBody`, so it fades only content that continues below.
+  fade: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    top: -spacing.lg,
+    height: spacing.lg,
+    pointerEvents: "none",
+  },
   footer: { gap: spacing.sm, paddingHorizontal: layout.pageMargin, paddingTop: spacing.sm },
 });

@@ -3,6 +3,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "r
 import { useColors } from "@/theme/AppThemeProvider";
 import type { Palette, Tint } from "@/theme/palettes";
 import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -46,6 +47,7 @@ export function AppButton({
       aria-busy={isBusy}
       style={[
         styles.button,
+        useViewport().isVeryShort && styles.short,
         { backgroundColor: background, borderColor },
         isDisabled && !isBusy && styles.disabled,
         style,
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
+  short: { minHeight: layout.minTouchSize },
   label: { flexShrink: 1 },
   disabled: { opacity: 0.4 },
 });

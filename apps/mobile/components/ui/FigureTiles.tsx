@@ -18,7 +18,7 @@ export function FigureTiles({ figures }: { figures: readonly Figure[] }): ReactN
         <Panel
           key={label}
           accessible
-          role="img"
+          role="group"
           aria-label={`${label}: ${value}`}
           style={[styles.tile, { flexBasis: hasLargeText ? "45%" : 0 }]}
         >

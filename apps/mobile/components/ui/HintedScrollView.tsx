@@ -1,43 +1,51 @@
+import { LinearGradient } from "expo-linear-gradient";
 import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { useColors } from "@/theme/AppThemeProvider";
-import { spacing } from "@/theme/tokens";
+import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
+import { AppText } from "./AppText";
 import { Icon } from "./Icon";
+import { useTapGuardRestart } from "./TapGuard";
+import { Touchable } from "./Touchable";
 
 interface HintedScrollViewProps {
   readonly style?: StyleProp<ViewStyle>;
   readonly contentStyle?: StyleProp<ViewStyle>;
-  /** The background of the strip that holds the arrow. */
-  readonly hintColor: string;
-  /** Keeps the end of overflowing content in view, instead of its start. */
-  readonly isAnchoredAtEnd?: boolean;
+  /** The background that overflowing content fades into, as six hexadecimal digits. */
+  readonly fadeColor: string;
   readonly children: ReactNode;
 }
 
 /** Overflow up to this height is only padding. */
 const OVERFLOW_TOLERANCE = spacing.md;
+/** The part of the visible height that one tap on "More" scrolls. */
+const PAGE_FRACTION = 0.7;
 
-/** A scroll view that shows an arrow at its edge while more content lies below. */
+/** A scroll view that fades out above a "More" button while content lies below. */
 export function HintedScrollView({
   style,
   contentStyle,
-  hintColor,
-  isAnchoredAtEnd = false,
+  fadeColor,
   children,
 }: HintedScrollViewProps): ReactNode {
-  const colors = useColors();
+  const { tints, strongBorder } = useColors();
+  const isMotionReduced = useReducedMotion();
+  const restartTapGuard = useTapGuardRestart();
   const scrollRef = useRef<ScrollView>(null);
   const metrics = useRef({ frameHeight: 0, contentHeight: 0, offsetY: 0 }).current;
   const [hasMoreBelow, setHasMoreBelow] = useState(false);
 
   function updateMetrics(change: Partial<typeof metrics>): void {
     const { frameHeight, contentHeight, offsetY } = Object.assign(metrics, change);
-    const overflowHeight = frameHeight > 0 ? contentHeight - frameHeight : 0;
-    setHasMoreBelow(overflowHeight - offsetY > OVERFLOW_TOLERANCE);
-    const isResize = change.offsetY === undefined;
-    if (isResize && isAnchoredAtEnd && overflowHeight > 0) {
-      scrollRef.current?.scrollToEnd({ animated: false });
-    }
+    setHasMoreBelow(frameHeight > 0 && contentHeight - frameHeight - offsetY > OVERFLOW_TOLERANCE);
+  }
+
+  function scrollToNextPage(): void {
+    const y = metrics.offsetY + metrics.frameHeight * PAGE_FRACTION;
+    scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    // An answer button can scroll to the position of the "More" button.
+    restartTapGuard();
   }
 
   return (
@@ -50,13 +58,33 @@ export function HintedScrollView({
         onLayout={({ nativeEvent }) => updateMetrics({ frameHeight: nativeEvent.layout.height })}
         onContentSizeChange={(_, contentHeight) => updateMetrics({ contentHeight })}
         onScroll={({ nativeEvent }) => updateMetrics({ offsetY: nativeEvent.contentOffset.y })}
+        onMomentumScrollEnd={({ nativeEvent }) =>
+          updateMetrics({ offsetY: nativeEvent.contentOffset.y })
+        }
       >
         {children}
       </ScrollView>
       {hasMoreBelow && (
-        <View style={[styles.hint, { backgroundColor: hintColor, borderColor: colors.border }]}>
-          <Icon name="chevron-down" size={spacing.lg} color={colors.text} />
-        </View>
+        <>
+          <LinearGradient
+            colors={[`${fadeColor}00`, fadeColor]}
+            locations={[0, 0.55]}
+            style={styles.fade}
+          />
+          <Touchable label="More" onPress={scrollToNextPage} style={styles.target}>
+            <View
+              style={[
+                styles.pill,
+                { backgroundColor: tints.neutral.background, borderColor: strongBorder },
+              ]}
+            >
+              <AppText variant="detailBold" maxFontSizeMultiplier={maxFontScale.grid}>
+                More
+              </AppText>
+              <Icon name="arrow-down" size={spacing.lg} color={tints.neutral.foreground} />
+            </View>
+          </Touchable>
+        </>
       )}
     </View>
   );
@@ -64,14 +92,22 @@ export function HintedScrollView({
 
 const styles = StyleSheet.create({
   frame: { flexShrink: 1 },
-  hint: {
+  fade: {
     position: "absolute",
     left: 0,
     right: 0,
     bottom: 0,
-    borderTopWidth: 1,
-    alignItems: "center",
-
+    height: layout.minTouchSize,
     pointerEvents: "none",
+  },
+  target: { position: "absolute", alignSelf: "center", bottom: 0, justifyContent: "flex-end" },
+  pill: {
+    minHeight: 26,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.round,
+    borderWidth: 1,
   },
 });

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useColors } from "@/theme/AppThemeProvider";
 import { layout, spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
-import { Sheet } from "./Sheet";
+import { ScrollingSheetBody, Sheet, SheetFooter } from "./Sheet";
 import { TapGuard, useTapGuardRestart } from "./TapGuard";
 
 interface ModalSheetProps {
@@ -22,7 +22,7 @@ export function ModalSheet({ title, footer, onClose, children }: ModalSheetProps
   const restartTapGuard = useTapGuardRestart();
   useEffect(() => restartTapGuard, [restartTapGuard]);
   const header = (
-    <AppText role="heading" variant="heading" style={styles.spaced}>
+    <AppText role="heading" variant="heading" style={styles.title}>
       {title}
     </AppText>
   );
@@ -46,13 +46,10 @@ export function ModalSheet({ title, footer, onClose, children }: ModalSheetProps
             style={styles.fill}
           />
           <View style={styles.column}>
-            <Sheet
-              header={header}
-              footer={<View style={styles.spaced}>{footer}</View>}
-              onSwipeDown={onClose}
-            >
-              {children}
+            <Sheet header={header} onSwipeDown={onClose}>
+              <ScrollingSheetBody>{children}</ScrollingSheetBody>
             </Sheet>
+            <SheetFooter style={styles.footer}>{footer}</SheetFooter>
           </View>
         </TapGuard>
       </GestureHandlerRootView>
@@ -63,5 +60,6 @@ export function ModalSheet({ title, footer, onClose, children }: ModalSheetProps
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { alignSelf: "center", width: "100%", maxWidth: layout.maxColumnWidth, maxHeight: "88%" },
-  spaced: { marginTop: spacing.md },
+  title: { marginTop: spacing.md },
+  footer: { paddingTop: spacing.lg },
 });

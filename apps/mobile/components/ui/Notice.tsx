@@ -26,7 +26,7 @@ export function Notice({
       <AppText
         variant="row"
         color={foreground}
-        maxFontSizeMultiplier={maxFontScale.grid}
+        maxFontSizeMultiplier={maxFontScale.button}
         style={styles.message}
       >
         {message}

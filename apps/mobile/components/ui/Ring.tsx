@@ -55,7 +55,7 @@ export function Ring({
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={label}
       style={[styles.ring, { width: size, height: size }]}
     >

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import type { StyleProp, ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,13 +9,12 @@ import { layout, motion, radius, spacing } from "@/theme/tokens";
 import { HintedScrollView } from "./HintedScrollView";
 
 interface SheetProps {
-  /** Stays in view, and drags the sheet. */
+  /** Drags the sheet, if it has `onSwipeDown`. */
   readonly header: ReactNode;
-  /** Scrolls when the parent limits the sheet's height. */
-  readonly children: ReactNode;
-  readonly footer: ReactNode;
-  readonly onSwipeDown: () => void;
+  readonly onSwipeDown?: () => void;
   readonly onSwipeUp?: () => void;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children: ReactNode;
 }
 
 const ENTRANCE_OFFSET = 240;
@@ -22,21 +22,21 @@ const DRAG_START_DISTANCE = 8;
 const SWIPE_DISTANCE = 48;
 const SHEET_SPRING = { ...motion.spring, overshootClamping: true };
 
-function useSurfaceStyle(): StyleProp<ViewStyle> {
+function useSurfaceColors(): ViewStyle {
   const { surface, border } = useColors();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
-  return [styles.sheet, { backgroundColor: surface, borderColor: border, paddingBottom }];
+  return { backgroundColor: surface, borderColor: border };
 }
 
-export function Sheet({ header, children, footer, onSwipeDown, onSwipeUp }: SheetProps): ReactNode {
+/** A surface that springs up from behind the `SheetFooter` that follows it. */
+export function Sheet({ header, onSwipeDown, onSwipeUp, style, children }: SheetProps): ReactNode {
   const colors = useColors();
-  const surfaceStyle = useSurfaceStyle();
   const offset = useSharedValue(ENTRANCE_OFFSET);
   useEffect(() => {
     offset.value = withSpring(0, SHEET_SPRING);
   }, [offset]);
 
   const dragGesture = Gesture.Pan()
+    .enabled(onSwipeDown !== undefined)
     .runOnJS(true)
     .activeOffsetY([-DRAG_START_DISTANCE, DRAG_START_DISTANCE])
     .onUpdate(({ translationY }) => {
@@ -45,42 +45,59 @@ export function Sheet({ header, children, footer, onSwipeDown, onSwipeUp }: Shee
     .onEnd(({ translationY }, isCompleted) => {
       offset.value = withSpring(0, SHEET_SPRING);
       if (!isCompleted) return;
-      if (translationY > SWIPE_DISTANCE) onSwipeDown();
+      if (translationY > SWIPE_DISTANCE) onSwipeDown?.();
       if (translationY < -SWIPE_DISTANCE) onSwipeUp?.();
     });
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
 
   return (
-    <Animated.View style={[surfaceStyle, animatedStyle]}>
+    <Animated.View style={[styles.sheet, useSurfaceColors(), style, animatedStyle]}>
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false} style={styles.header}>
           <View style={[styles.handle, { backgroundColor: colors.strongBorder }]} />
           {header}
         </View>
       </GestureDetector>
-      {children && (
-        <HintedScrollView hintColor={colors.surface} contentStyle={styles.content}>
-          {children}
-        </HintedScrollView>
-      )}
-      <View style={styles.footer}>{footer}</View>
+      {children}
     </Animated.View>
+  );
+}
+
+export function SheetBody({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.body}>{children}</View>;
+}
+
+/** Scrolls when the parent limits the sheet's height. */
+export function ScrollingSheetBody({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <HintedScrollView fadeColor={useColors().surface} contentStyle={styles.body}>
+      {children}
+    </HintedScrollView>
+  );
+}
+
+export function SheetFooter({
+  style,
+  children,
+}: Pick<SheetProps, "style" | "children">): ReactNode {
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.md);
+  return (
+    <View style={[styles.footer, useSurfaceColors(), { paddingBottom }, style]}>{children}</View>
   );
 }
 
 /** A low sheet with no handle or motion. It covers its parent, and so blocks taps on it. */
 export function SheetEdge({ children }: { children: ReactNode }): ReactNode {
-  const surfaceStyle = useSurfaceStyle();
   return (
     <View collapsable={false} style={styles.overlay}>
-      <View style={[styles.edge, surfaceStyle]}>{children}</View>
+      <SheetFooter style={[styles.sheet, styles.edge]}>{children}</SheetFooter>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   overlay: { position: "absolute", inset: 0, justifyContent: "flex-end" },
-  edge: { paddingHorizontal: layout.pageMargin, paddingTop: spacing.lg },
+  edge: { paddingTop: spacing.lg },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
@@ -90,7 +107,11 @@ const styles = StyleSheet.create({
   },
   header: { gap: spacing.xs, paddingHorizontal: layout.pageMargin, paddingVertical: spacing.sm },
   handle: { alignSelf: "center", width: 36, height: 4, borderRadius: radius.round },
-
-  content: { gap: spacing.md, paddingHorizontal: layout.pageMargin, paddingBottom: spacing.xs },
-  footer: { paddingHorizontal: layout.pageMargin, paddingTop: spacing.sm },
+  body: { gap: spacing.md, paddingHorizontal: layout.pageMargin, paddingBottom: spacing.sm },
+  footer: {
+    paddingHorizontal: layout.pageMargin,
+    paddingTop: spacing.sm,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
 });

@@ -27,7 +27,7 @@ export function TextButton({
     >
       {isBusy && <ActivityIndicator aria-label="Please wait" color={color} />}
       {icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="rowTitle" color={color} maxFontSizeMultiplier={maxFontScale.grid}>
+      <AppText variant="rowTitle" color={color} maxFontSizeMultiplier={maxFontScale.button}>
         {label}
       </AppText>
     </Touchable>

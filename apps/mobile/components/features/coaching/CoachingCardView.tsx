@@ -1,6 +1,7 @@
 import type { CoachingCard } from "@tenace/content";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { hasIllustration } from "@/components/features/table/illustrationShape";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { Glow } from "@/components/ui/Glow";
 import { HintedScrollView } from "@/components/ui/HintedScrollView";
@@ -10,7 +11,7 @@ import type { TintName } from "@/theme/palettes";
 import { layout, spacing } from "@/theme/tokens";
 import { LessonText } from "../glossary/LessonText";
 import { CardFan } from "../table/CardFan";
-import { hasIllustration, IllustrationView } from "../table/IllustrationView";
+import { IllustrationView } from "../table/IllustrationView";
 import { TableInsetContext } from "../table/tableMetrics";
 
 const CAPTION_TINTS: readonly TintName[] = ["gold", "blue", "purple"];
@@ -20,7 +21,7 @@ export function CoachingCardView({ card }: { card: CoachingCard }): ReactNode {
   const { felt, surface } = useColors();
   return (
     <Panel style={styles.card}>
-      <HintedScrollView hintColor={surface} style={styles.content} contentStyle={styles.content}>
+      <HintedScrollView fadeColor={surface} style={styles.content} contentStyle={styles.content}>
         <View style={styles.picture}>
           <Glow center={felt.highlight} edge={felt.shade} originX="60%" />
           <TableInsetContext value={TABLE_INSET}>

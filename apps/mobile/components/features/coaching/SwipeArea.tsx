@@ -6,6 +6,8 @@ import { scheduleOnRN } from "react-native-worklets";
 import { motion } from "@/theme/tokens";
 
 const DRAG_START_DISTANCE = 12;
+/** Allows for the arc of a thumb. */
+const MAX_VERTICAL_DISTANCE = 20;
 const SWIPE_DISTANCE = 70;
 /** A quick flick counts as if it had continued for this long. */
 const FLICK_PROJECTION_SECONDS = 0.1;
@@ -23,7 +25,7 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactNode {
   const gesture = Gesture.Pan()
     .withTestId("coaching-swipe")
     .activeOffsetX([-DRAG_START_DISTANCE, DRAG_START_DISTANCE])
-    .failOffsetY([-DRAG_START_DISTANCE, DRAG_START_DISTANCE])
+    .failOffsetY([-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE])
     .onUpdate(({ translationX }) => {
       dragX.value = translationX;
     })

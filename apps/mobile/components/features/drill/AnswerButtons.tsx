@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { type DimensionValue, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { TouchablePanel } from "@/components/ui/Panel";
-import { useAppTheme } from "@/theme/AppThemeProvider";
+import { useAppTheme, useColors } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
 import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
@@ -19,11 +19,16 @@ const CALL_TINTS: Record<string, TintName> = {
   "1NT": "purple",
 };
 
+const CALL_COLUMN_COUNT = 3;
+const BUTTON_HEIGHTS = { short: 48, regular: 56, wide: 76 };
+
 /** A generous width for one character of a label, at the default text size. */
 const CHARACTER_WIDTH = 11;
 
 /** Options share a row only when every row is full and each label fits on one line. */
-function countColumns(labels: readonly string[], rowWidth: number, fontScale: number): number {
+export function useAnswerColumnCount(labels: readonly string[]): number {
+  const rowWidth = useViewport().columnWidth - 2 * layout.pageMargin;
+  const fontScale = Math.min(useAppTheme().fontScale, maxFontScale.text);
   const labelWidth = Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH * fontScale;
   const buttonWidth = labelWidth + 3 * spacing.sm;
   return (
@@ -37,17 +42,15 @@ interface AnswerButtonsProps {
 }
 
 export function AnswerButtons({ item, onAnswer }: AnswerButtonsProps): ReactNode {
-  const { colors, fontScale } = useAppTheme();
-  const { columnWidth, isShort } = useViewport();
+  const colors = useColors();
+  const { isShort, isWide } = useViewport();
   const answers: readonly string[] = item.kind === "bid" ? OPENING_CALLS : item.options;
-  const columnCount = countColumns(
-    answers,
-    columnWidth - 2 * layout.pageMargin,
-    Math.min(fontScale, maxFontScale.text),
-  );
+  const fittingColumnCount = useAnswerColumnCount(answers);
+  const columnCount = item.kind === "bid" ? CALL_COLUMN_COUNT : fittingColumnCount;
   // Leaves room for the gaps; `flexGrow` then fills the row.
   const flexBasis: DimensionValue = `${90 / columnCount}%`;
-  const minHeight = isShort ? layout.minTouchSize + spacing.xs : layout.buttonHeight + spacing.xs;
+  const tallHeight = BUTTON_HEIGHTS[isWide ? "wide" : "regular"];
+  const minHeight = isShort ? BUTTON_HEIGHTS.short : tallHeight;
 
   return (
     <View style={styles.grid}>
@@ -63,6 +66,7 @@ export function AnswerButtons({ item, onAnswer }: AnswerButtonsProps): ReactNode
             style={[
               styles.button,
               { flexBasis, minHeight },
+              columnCount > 1 && styles.narrowButton,
               tint && { backgroundColor: tint.background, borderColor: tint.background },
             ]}
           >
@@ -87,6 +91,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: layout.pageMargin,
   },
+  narrowButton: { paddingHorizontal: 0 },
   button: {
     flexGrow: 1,
     justifyContent: "center",

@@ -8,25 +8,37 @@ import {
 } from "@tenace/bridge-engine";
 import type { BidItem } from "@tenace/content";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { FeltArea } from "@/components/features/table/FeltArea";
 import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { Section } from "@/components/ui/Section";
+import { spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { IllustrationView } from "../table/IllustrationView";
 import { OpeningChartView } from "../table/OpeningChartView";
+import { BidQuestion } from "./BidQuestion";
 import { FeedbackLayout, type FeedbackProps } from "./FeedbackLayout";
 
 export function BidFeedback({
   item,
   ...feedbackProps
 }: FeedbackProps & { item: BidItem }): ReactNode {
+  const { isWide } = useViewport();
   const hand = parseHand(item.hand);
   const { points, lengths } = getHandMetrics(hand);
   const partnershipNote = getPartnershipNote(hand);
+  const handView = (
+    <IllustrationView illustration={{ hand: item.hand }} isCompact={!isWide} showsPoints />
+  );
   return (
     <FeedbackLayout
       {...feedbackProps}
-      table={<IllustrationView illustration={{ hand: item.hand }} isCompact showsPoints />}
+      compactTable={
+        isWide ? <FeltArea>{handView}</FeltArea> : <View style={styles.hand}>{handView}</View>
+      }
+      fullTable={<BidQuestion item={item} showsPoints />}
     >
       <ChipGroup>
         <Chip tint="gold" label={`${points} HCP`} />
@@ -44,3 +56,7 @@ export function BidFeedback({
     </FeedbackLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  hand: { flexGrow: 1, justifyContent: "center", paddingVertical: spacing.xs },
+});

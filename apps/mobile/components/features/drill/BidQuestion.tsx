@@ -2,29 +2,37 @@ import { listSeatedCalls, parseHand, SEAT_NAMES, type Seat } from "@tenace/bridg
 import type { BidItem } from "@tenace/content";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import type { TableEdge } from "@/components/features/table/Compass";
+import { FeltArea } from "@/components/features/table/FeltArea";
 import { AppText } from "@/components/ui/AppText";
 import { spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { Compass } from "../table/Compass";
-import { Felt } from "../table/Felt";
 import { HandView } from "../table/HandView";
 import { SeatMarker } from "../table/SeatMarker";
-import { describeHand } from "../table/spokenHand";
+import { describeHand } from "../table/spokenTable";
 import { Prompt } from "./Prompt";
 
 const SEAT_ROLES: Partial<Record<Seat, string>> = { N: "Partner", S: "You" };
 
-export function BidQuestion({ item }: { item: BidItem }): ReactNode {
-  const { isShort, hasLargeText } = useViewport();
+export function BidQuestion({
+  item,
+  showsPoints,
+}: {
+  item: BidItem;
+  showsPoints?: boolean;
+}): ReactNode {
+  const { isShort, isVeryShort, hasLargeText } = useViewport();
   const hand = parseHand(item.hand);
   const auction = item.auction ?? { dealer: "S", calls: [] };
   const passedSeats = listSeatedCalls(auction).map(({ seat }) => seat);
 
-  function renderSeat(seat: Seat): ReactNode {
-    if (seat === "S" && isShort) return null;
+  function renderSeat(seat: Seat, edge: TableEdge): ReactNode {
+    if (seat === "S" && isVeryShort) return null;
     return (
       <SeatMarker
         seat={seat}
+        edge={edge}
         caption={passedSeats.includes(seat) ? "Passed" : SEAT_ROLES[seat]}
         isActive={seat === "S"}
       />
@@ -49,25 +57,32 @@ export function BidQuestion({ item }: { item: BidItem }): ReactNode {
   );
 
   return (
-    <View style={styles.area}>
-      <View style={styles.table}>
-        <Felt />
+    <>
+      <View style={styles.spacer} />
+      <FeltArea hasTopSeat={!hasLargeText}>
         {hasLargeText ? (
           question
         ) : (
-          <Compass isSpacious renderSeat={renderSeat}>
+          <Compass isSpread renderSeat={renderSeat}>
             {question}
           </Compass>
         )}
-        <HandView cards={hand} spokenLabel={describeHand("Your hand", hand)} scale="large" />
-      </View>
-    </View>
+        <View style={styles.hand}>
+          <HandView
+            cards={hand}
+            spokenLabel={describeHand("Your hand", hand)}
+            scale="large"
+            showsPoints={showsPoints}
+          />
+        </View>
+      </FeltArea>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, justifyContent: "center" },
-  table: { gap: spacing.lg, paddingBottom: spacing.sm },
+  spacer: { flexGrow: 1 },
+  hand: { paddingVertical: spacing.md },
   question: { gap: spacing.xs },
   center: { width: "64%" },
   belowRim: { marginTop: spacing.xxl + spacing.lg },

@@ -1,6 +1,6 @@
 import type { DrillAnswer } from "@tenace/learning-engine";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { SheetEdge } from "@/components/ui/Sheet";
 import { TextButton } from "@/components/ui/TextButton";
 import { describeChoice, describeMiss } from "./answerText";
@@ -8,7 +8,7 @@ import { Verdict } from "./Verdict";
 
 export const BRIEF_FEEDBACK_MS = { correct: 700, incorrect: 2000 } as const;
 
-/** The verdict over the answer buttons. It moves on by itself. */
+/** The verdict over the answer buttons. It moves on by itself, unless a screen reader is on. */
 export function BriefFeedback({
   answer,
   onNext,
@@ -17,7 +17,9 @@ export function BriefFeedback({
   onNext: () => void;
 }): ReactNode {
   const { isCorrect } = answer.grade;
-  const handleTimeout = useEffectEvent(onNext);
+  const handleTimeout = useEffectEvent(async () => {
+    if (!(await AccessibilityInfo.isScreenReaderEnabled())) onNext();
+  });
   useEffect(() => {
     const timeoutId = setTimeout(
       handleTimeout,

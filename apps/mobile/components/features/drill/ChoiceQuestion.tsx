@@ -1,51 +1,69 @@
 import type { ChoiceItem } from "@tenace/content";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { FeltArea } from "@/components/features/table/FeltArea";
+import { IllustrationTable } from "@/components/features/table/IllustrationTable";
+import { hasIllustration, isTallIllustration } from "@/components/features/table/illustrationShape";
 import { spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
-import { Felt } from "../table/Felt";
-import { hasIllustration, IllustrationView } from "../table/IllustrationView";
+import { useAnswerColumnCount } from "./AnswerButtons";
+import { DealQuestion } from "./DealQuestion";
 import { Prompt } from "./Prompt";
 
 const MAX_LARGE_PROMPT_LENGTH = 90;
+/** The screen header, a three-line prompt and two hands of cards. */
+const FULL_DEAL_HEIGHT = 635;
+const OPTION_ROW_HEIGHT = 64;
+
+/** A prompt that has no illustration, on the felt. */
+export function PromptTable({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <FeltArea>
+      <View style={styles.belowRim}>{children}</View>
+    </FeltArea>
+  );
+}
 
 export function ChoiceQuestion({ item }: { item: ChoiceItem }): ReactNode {
-  const { isShort, columnWidth } = useViewport();
-  const tableStyle = [styles.table, { minHeight: columnWidth * (isShort ? 0.5 : 0.85) }];
-
-  if (!hasIllustration(item)) {
+  const { safeHeight } = useViewport();
+  const optionRowCount = item.options.length / useAnswerColumnCount(item.options);
+  if (item.diagram)
     return (
-      <View style={styles.area}>
-        <View style={[tableStyle, styles.promptTable]}>
-          <Felt />
-          <Prompt text={item.prompt} isLarge />
-        </View>
-      </View>
+      <DealQuestion
+        prompt={item.prompt}
+        diagram={item.diagram}
+        auction={item.auction}
+        isCompact={safeHeight < FULL_DEAL_HEIGHT + optionRowCount * OPTION_ROW_HEIGHT}
+      />
     );
-  }
+  if (!hasIllustration(item))
+    return (
+      <>
+        <View style={styles.promptArea} />
+        <PromptTable>
+          <Prompt text={item.prompt} isLarge />
+        </PromptTable>
+      </>
+    );
+  const isCompact = optionRowCount > 2 && isTallIllustration(item);
   return (
-    <View style={styles.area}>
+    <>
       <View style={styles.promptArea}>
-        <Prompt text={item.prompt} isLarge={item.prompt.length <= MAX_LARGE_PROMPT_LENGTH} />
+        <Prompt
+          text={item.prompt}
+          isLarge={!isCompact && item.prompt.length <= MAX_LARGE_PROMPT_LENGTH}
+        />
       </View>
-      <View style={[tableStyle, item.trick && styles.seatedTable]}>
-        <Felt />
-        <IllustrationView illustration={item} />
-      </View>
-    </View>
+      <IllustrationTable illustration={item} isCompact={isCompact} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, justifyContent: "space-evenly", gap: spacing.sm },
   promptArea: { flexGrow: 1, justifyContent: "center" },
-  table: { flexGrow: 1, justifyContent: "center", paddingTop: spacing.xxl },
-  // North's marker sits on the rim.
-  seatedTable: { justifyContent: "flex-start", paddingTop: 0 },
-  promptTable: {
-    flexGrow: 0,
+  belowRim: {
     paddingHorizontal: spacing.lg,
     paddingTop: 2 * spacing.xxl,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.xl,
   },
 });

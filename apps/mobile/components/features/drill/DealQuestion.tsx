@@ -1,6 +1,7 @@
 import {
   type Card,
   getLegalCards,
+  getSeatToPlay,
   getTrickWinner,
   getTrumpSuit,
   SEAT_NAMES,
@@ -14,12 +15,13 @@ import {
 import { getQuestionFrame, listEarlierTrickFrames, type TableFrame } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { FeltArea } from "@/components/features/table/FeltArea";
+import { describeTrick } from "@/components/features/table/spokenTable";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { spacing } from "@/theme/tokens";
-import { useViewport } from "@/theme/useViewport";
 import { AuctionGrid } from "../table/AuctionGrid";
 import { DealStatus } from "../table/DealStatus";
 import { DealTable } from "../table/DealTable";
-import { Felt } from "../table/Felt";
 import { Prompt } from "./Prompt";
 import { TrickTimeline } from "./TrickTimeline";
 
@@ -27,6 +29,8 @@ interface DealQuestionProps {
   readonly prompt: string;
   readonly diagram: Diagram;
   readonly auction?: TableAuction;
+  /** Draws each hand as a panel, except one to play from. */
+  readonly isCompact?: boolean;
   /** Absent when the question is answered with buttons. */
   readonly onPlayCard?: (card: Card) => void;
 }
@@ -45,9 +49,9 @@ export function DealQuestion({
   prompt,
   diagram,
   auction,
+  isCompact,
   onPlayCard,
 }: DealQuestionProps): ReactNode {
-  const { isShort } = useViewport();
   const questionFrame = getQuestionFrame(diagram);
   const frames = [...listEarlierTrickFrames(diagram), questionFrame];
   const [trickNumber, setTrickNumber] = useState(questionFrame.trickNumber);
@@ -56,28 +60,31 @@ export function DealQuestion({
     onPlayCard && frame === questionFrame
       ? { legalCards: getLegalCards(getDiagramPosition(diagram)), onPlayCard }
       : undefined;
+  useAnnouncement(frame === questionFrame ? null : describeTrick(frame.trick));
 
   return (
     <>
-      <Prompt
-        text={
-          frame === questionFrame ? prompt : describeEarlierTrick(diagram, frame, questionFrame)
-        }
-        isLarge={false}
-      />
-      <DealStatus diagram={diagram} tally={frame.tally} />
-      <View style={styles.area}>
-        {auction && <AuctionGrid auction={auction} learnerSeat={getLearnerSeat(diagram)} />}
-        <View>
-          <Felt />
-          <DealTable
-            diagram={diagram}
-            frame={frame}
-            choice={choice}
-            isCompact={isShort && !onPlayCard}
-          />
-        </View>
+      <View style={styles.heading}>
+        <Prompt
+          text={
+            frame === questionFrame ? prompt : describeEarlierTrick(diagram, frame, questionFrame)
+          }
+          isLarge={false}
+        />
+        <DealStatus diagram={diagram} tally={frame.tally} />
+        {auction && (
+          <AuctionGrid auction={auction} learnerSeat={getLearnerSeat(diagram)} isAbridged />
+        )}
       </View>
+      <FeltArea hasTopSeat>
+        <DealTable
+          diagram={diagram}
+          frame={frame}
+          choice={choice}
+          isCompact={isCompact}
+          playableSeat={onPlayCard && getSeatToPlay(getDiagramPosition(diagram))}
+        />
+      </FeltArea>
       {frames.length > 1 && (
         <TrickTimeline
           trickNumbers={frames.map((candidate) => candidate.trickNumber)}
@@ -94,5 +101,5 @@ export function DealQuestion({
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, justifyContent: "space-evenly", gap: spacing.sm },
+  heading: { flexGrow: 1, justifyContent: "center", gap: spacing.sm },
 });

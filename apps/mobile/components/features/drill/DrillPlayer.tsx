@@ -36,7 +36,9 @@ const ItemView = memo(function ItemView({
           onOpenLesson={onOpenLesson}
         />
       ) : (
-        <QuestionView item={drill.item} onAnswer={onAnswer} />
+        <View aria-hidden={answer !== null} collapsable={false} style={styles.player}>
+          <QuestionView item={drill.item} onAnswer={onAnswer} />
+        </View>
       )}
       {answer && hasBriefFeedback && <BriefFeedback answer={answer} onNext={onNext} />}
     </TapGuard>

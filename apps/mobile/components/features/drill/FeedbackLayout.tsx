@@ -1,20 +1,19 @@
-import { type DrillAnswer, findCoachingLesson } from "@tenace/learning-engine";
+import type { DrillAnswer } from "@tenace/learning-engine";
+import { findCoachingLesson } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import type { AppButtonProps } from "@/components/ui/AppButton";
-import { AppText } from "@/components/ui/AppText";
+import { LessonText } from "@/components/features/glossary/LessonText";
+import { hasIllustration } from "@/components/features/table/illustrationShape";
+import { AppButton, type AppButtonProps } from "@/components/ui/AppButton";
 import { ButtonPair } from "@/components/ui/ButtonPair";
 import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { IconButton } from "@/components/ui/IconButton";
-import { Panel } from "@/components/ui/Panel";
-import { Sheet } from "@/components/ui/Sheet";
+import { ScrollingSheetBody, Sheet, SheetBody, SheetFooter } from "@/components/ui/Sheet";
 import { TextButton } from "@/components/ui/TextButton";
 import { useAndroidBack } from "@/navigation/useAndroidBack";
 import { useColors } from "@/theme/AppThemeProvider";
-import { layout, spacing } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
-import { LessonText } from "../glossary/LessonText";
-import { Felt } from "../table/Felt";
 import { AnswerKey } from "./AnswerKey";
 import { describeChoice } from "./answerText";
 import { ReviewNote } from "./ReviewNote";
@@ -28,51 +27,63 @@ export interface FeedbackProps {
 }
 
 interface FeedbackLayoutProps extends FeedbackProps {
-  /** The hand or trick that the explanation discusses. */
-  readonly table: ReactNode;
+  /** The hand or trick that the explanation discusses, shown above the open sheet. */
+  readonly compactTable: ReactNode;
+  /** Shown while the sheet is collapsed. */
+  readonly fullTable: ReactNode;
   /** Stays between the table and the sheet. */
   readonly tableControls?: ReactNode;
   /** Replaces the "View table" button. Where space is short, it also collapses the sheet. */
   readonly tableAction?: AppButtonProps;
+  /** Defaults to the answer that the learner chose. */
+  readonly verdictDetail?: string;
   /** Shown after the explanation. */
   readonly children?: ReactNode;
 }
 
-/** An answered item: its table above a sheet that collapses to show more of the table. */
+/**
+ * An answered item: its table above a sheet that collapses to show more of the table. Where space
+ * is short, the table scrolls away with the sheet, so that the explanation can fill the screen.
+ */
 export function FeedbackLayout({
   answer,
   nextLabel,
   onNext,
   onOpenLesson,
-  table,
+  compactTable,
+  fullTable,
   tableControls,
   tableAction,
+  verdictDetail = describeChoice(answer),
   children,
 }: FeedbackLayoutProps): ReactNode {
   const { item, grade, reviewChange } = answer;
   const colors = useColors();
-  const { isShort, hasLargeText } = useViewport();
+  const { isShort, isNarrow, hasLargeText } = useViewport();
   const [isExpanded, setIsExpanded] = useState(true);
   const toggleSheet = (): void => setIsExpanded(!isExpanded);
   useAndroidBack(isExpanded, toggleSheet);
-  const lesson = findCoachingLesson(item);
   const hasLimitedHeight = isShort || hasLargeText;
   // Large text on a short screen leaves room for the explanation or the table, not both.
-  const showsTable = !(isExpanded && isShort && hasLargeText);
-  const showsPrompt = !isExpanded || !table || (item.kind === "mc" && !hasLimitedHeight);
-  const toggleLabel = isExpanded ? "View table" : "Explanation";
+  const fitsTable = !(isShort && hasLargeText);
+  const fitsLessonInHeader = !hasLargeText && !(isNarrow && tableAction);
+  const collapseLabel = hasIllustration(item) ? "View table" : "Question";
+  const toggleLabel = isExpanded ? collapseLabel : "Explanation";
+  const isQuestionInView = isExpanded && fitsTable && !hasIllustration(item);
 
   function runTableAction(): void {
     if (hasLimitedHeight) setIsExpanded(false);
     tableAction?.onPress();
   }
 
+  const lesson = findCoachingLesson(item);
+  const lessonButton = lesson && onOpenLesson && (
+    <TextButton icon="book-outline" label="Lesson" onPress={() => onOpenLesson(lesson.id)} />
+  );
   const header = (
     <View style={styles.header}>
-      <Verdict isCorrect={grade.isCorrect} detail={describeChoice(answer)} />
-      {lesson && onOpenLesson && (
-        <TextButton icon="book-outline" label="Lesson" onPress={() => onOpenLesson(lesson.id)} />
-      )}
+      <Verdict isCorrect={grade.isCorrect} detail={verdictDetail} />
+      {fitsLessonInHeader && lessonButton}
       {tableAction && (
         <IconButton
           icon={isExpanded ? "chevron-down" : "chevron-up"}
@@ -82,68 +93,77 @@ export function FeedbackLayout({
       )}
     </View>
   );
-  const footer = (
-    <ButtonPair
-      secondary={
-        tableAction
-          ? { ...tableAction, onPress: runTableAction }
-          : { label: toggleLabel, onPress: toggleSheet }
-      }
-      primary={{ label: nextLabel, onPress: onNext }}
-    />
+  const explanation = (
+    <>
+      {!grade.isCorrect && <AnswerKey item={item} />}
+      <LessonText markdown={grade.explanation} />
+      {children}
+      <ReviewNote change={reviewChange} />
+      {!fitsLessonInHeader && lessonButton}
+    </>
   );
 
   return (
-    <View style={styles.layout}>
-      <Felt />
-      <View style={styles.spacer} />
-      {showsTable && (
+    <View
+      collapsable={false}
+      style={styles.fill}
+      onAccessibilityEscape={isExpanded ? toggleSheet : undefined}
+    >
+      {isExpanded && hasLimitedHeight ? (
+        <HintedScrollView
+          style={styles.fill}
+          contentStyle={styles.growing}
+          fadeColor={colors.surface}
+        >
+          {fitsTable && <View style={styles.table}>{compactTable}</View>}
+          <Sheet header={header} style={!fitsTable && styles.growing}>
+            <SheetBody>{explanation}</SheetBody>
+          </Sheet>
+        </HintedScrollView>
+      ) : (
         <>
-          <HintedScrollView
-            style={isExpanded && { flexShrink: 0, maxHeight: hasLimitedHeight ? "46%" : "56%" }}
-            contentStyle={styles.tableContent}
-            hintColor={colors.page}
-            isAnchoredAtEnd
+          {isExpanded ? (
+            <View style={styles.table}>{compactTable}</View>
+          ) : (
+            <HintedScrollView
+              style={styles.fill}
+              contentStyle={styles.table}
+              fadeColor={colors.page}
+            >
+              {fullTable}
+            </HintedScrollView>
+          )}
+          {tableControls}
+          <Sheet
+            header={header}
+            onSwipeDown={() => setIsExpanded(false)}
+            onSwipeUp={() => setIsExpanded(true)}
           >
-            {showsPrompt && (
-              <Panel style={[styles.prompt, { backgroundColor: colors.tablePanel }]}>
-                <AppText variant={isShort ? "rowTitle" : "button"} isCentered>
-                  {item.prompt}
-                </AppText>
-              </Panel>
-            )}
-            {table}
-          </HintedScrollView>
-          <View style={styles.spacer} />
-          {!(hasLimitedHeight && isExpanded) && tableControls}
+            {isExpanded && <ScrollingSheetBody>{explanation}</ScrollingSheetBody>}
+          </Sheet>
         </>
       )}
-      <View style={isExpanded && styles.shrinkable}>
-        <Sheet
-          header={header}
-          footer={footer}
-          onSwipeDown={() => setIsExpanded(false)}
-          onSwipeUp={() => setIsExpanded(true)}
-        >
-          {isExpanded && (
-            <>
-              {!grade.isCorrect && <AnswerKey item={item} />}
-              <LessonText markdown={grade.explanation} />
-              {children}
-              <ReviewNote change={reviewChange} />
-            </>
-          )}
-        </Sheet>
-      </View>
+      <SheetFooter>
+        {isQuestionInView ? (
+          <AppButton label={nextLabel} onPress={onNext} />
+        ) : (
+          <ButtonPair
+            secondary={
+              tableAction
+                ? { ...tableAction, onPress: runTableAction }
+                : { label: toggleLabel, onPress: toggleSheet }
+            }
+            primary={{ label: nextLabel, onPress: onNext }}
+          />
+        )}
+      </SheetFooter>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layout: { flex: 1 },
-  spacer: { flexGrow: 1 },
-  shrinkable: { flexShrink: 1 },
-  tableContent: { gap: spacing.md, paddingVertical: spacing.sm },
-  prompt: { marginHorizontal: layout.pageMargin, padding: spacing.sm },
+  fill: { flex: 1 },
+  growing: { flexGrow: 1 },
+  table: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   header: { flexDirection: "row", alignItems: "center" },
 });

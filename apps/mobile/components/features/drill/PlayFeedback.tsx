@@ -1,16 +1,23 @@
 import { type Card, formatCard, isCard, parseCard } from "@tenace/bridge-engine";
 import type { PlayItem } from "@tenace/content";
+import { getLearnerSeat } from "@tenace/content";
 import { describeCardOutcome } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AuctionGrid } from "@/components/features/table/AuctionGrid";
+import { FeltArea } from "@/components/features/table/FeltArea";
+import { describeTrick } from "@/components/features/table/spokenTable";
 import { AppText } from "@/components/ui/AppText";
 import { Section } from "@/components/ui/Section";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useColors } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
 import { radius, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { DealStatus } from "../table/DealStatus";
 import { DealTable } from "../table/DealTable";
 import { FeedbackLayout, type FeedbackProps } from "./FeedbackLayout";
+import { AnsweredPrompt } from "./Prompt";
 import { TrickTimeline } from "./TrickTimeline";
 import { useReplay } from "./useReplay";
 
@@ -45,6 +52,7 @@ export function PlayFeedback({
   ...feedbackProps
 }: FeedbackProps & { item: PlayItem }): ReactNode {
   const { cardOutline } = useColors();
+  const { isShort, hasLargeText } = useViewport();
   const { chosen, isCorrect } = feedbackProps.answer.grade;
   const chosenCard = parseCard(chosen);
   const replay = useReplay(item, chosenCard);
@@ -56,19 +64,32 @@ export function PlayFeedback({
     [chosenCard]: isCorrect ? cardOutline.correct : cardOutline.incorrect,
   };
 
-  const table = (
-    <>
-      <DealStatus diagram={item.diagram} tally={replay.frame.tally} />
+  const isStepping = replay.isManual && replay.status !== "playing";
+  const isTrickComplete = replay.isManual && replay.frame.seatToPlay === null;
+  useAnnouncement(isStepping || isTrickComplete ? describeTrick(replay.frame.trick) : null);
 
-      <DealTable
-        diagram={item.diagram}
-        frame={replay.frame}
-        isRevealed
-        isCompact
-        cardOutlines={replay.isQuestionTrick ? cardOutlines : undefined}
-      />
-    </>
-  );
+  function renderTable(showsQuestion: boolean): ReactNode {
+    const { prompt, diagram, auction } = item;
+    return (
+      <>
+        {showsQuestion && <AnsweredPrompt text={prompt} />}
+        <DealStatus diagram={diagram} tally={replay.frame.tally} />
+        {showsQuestion && auction && (
+          <AuctionGrid auction={auction} learnerSeat={getLearnerSeat(diagram)} isAbridged />
+        )}
+        <FeltArea hasTopSeat>
+          <DealTable
+            diagram={diagram}
+            frame={replay.frame}
+            isRevealed
+            isCompact
+            cardOutlines={replay.isQuestionTrick ? cardOutlines : undefined}
+          />
+        </FeltArea>
+      </>
+    );
+  }
+
   const timeline = (
     <TrickTimeline
       trickNumbers={replay.trickNumbers}
@@ -84,7 +105,11 @@ export function PlayFeedback({
   return (
     <FeedbackLayout
       {...feedbackProps}
-      table={table}
+      compactTable={renderTable(false)}
+      fullTable={renderTable(!replay.isManual || !(isShort || hasLargeText))}
+      verdictDetail={
+        replay.isManual && !isCorrect ? `Replay with ${formatCard(item.answer)}` : undefined
+      }
       tableControls={timeline}
       tableAction={{ ...PLAYBACK_BUTTONS[replay.status], onPress: replay.togglePlayback }}
     >

@@ -1,29 +1,52 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { useAnnouncement } from "@/components/ui/useAnnouncement";
-import { layout } from "@/theme/tokens";
+import { useScreenReaderFocus } from "@/components/ui/useScreenReaderFocus";
+import { joinFinalWords } from "@/text/lineBreaks";
+import { toSpokenText } from "@/text/spokenText";
+import { useAppTheme } from "@/theme/AppThemeProvider";
+import { layout, maxFontScale, type TextVariant, textVariants } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 
-/** A closing question that fits on a line of its own. */
-const SHORT_FINAL_SENTENCE_PATTERN = /\. ([^.]{1,28})$/;
+/** A generous width for one character of bold text, as a fraction of the font size. */
+const CHARACTER_WIDTH_EM = 0.54;
 
-/** The question, which screen readers announce. It is large where the screen has room. */
+interface PromptTextProps {
+  readonly text: string;
+  readonly variant: TextVariant;
+  readonly maxScale: number;
+}
+
+function PromptText({ text, variant, maxScale }: PromptTextProps): ReactNode {
+  const lineWidth = useViewport().columnWidth - 4 * layout.pageMargin;
+  const fontSize = textVariants[variant].fontSize * Math.min(useAppTheme().fontScale, maxScale);
+  return (
+    <AppText variant={variant} isCentered maxFontSizeMultiplier={maxScale} style={styles.prompt}>
+      {joinFinalWords(text, lineWidth / (fontSize * CHARACTER_WIDTH_EM))}
+    </AppText>
+  );
+}
+
+/** The question, which takes the screen reader's focus. It is large where the screen has room. */
 export function Prompt({ text, isLarge }: { text: string; isLarge: boolean }): ReactNode {
   const { isShort } = useViewport();
-  useAnnouncement(text);
   const largeVariant = isShort ? "subheading" : "heading";
   const smallVariant = isShort ? "rowTitle" : "subheading";
   return (
-    <AppText
-      role="heading"
-      variant={isLarge ? largeVariant : smallVariant}
-      isCentered
-      style={styles.prompt}
-    >
-      {isLarge ? text.replace(SHORT_FINAL_SENTENCE_PATTERN, ".\n$1") : text}
-    </AppText>
+    <View ref={useScreenReaderFocus()} accessible role="heading" aria-label={toSpokenText(text)}>
+      <PromptText
+        text={text}
+        variant={isLarge ? largeVariant : smallVariant}
+        maxScale={maxFontScale.text}
+      />
+    </View>
   );
+}
+
+/** The question as a reminder above its feedback. */
+export function AnsweredPrompt({ text }: { text: string }): ReactNode {
+  const variant = useViewport().isShort ? "rowTitle" : "subheading";
+  return <PromptText text={text} variant={variant} maxScale={maxFontScale.grid} />;
 }
 
 const styles = StyleSheet.create({ prompt: { paddingHorizontal: layout.pageMargin } });

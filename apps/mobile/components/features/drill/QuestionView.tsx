@@ -2,9 +2,11 @@ import type { Item } from "@tenace/content";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { isShortEnding } from "@/components/features/table/illustrationShape";
 import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { useColors } from "@/theme/AppThemeProvider";
 import { spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { AnswerButtons } from "./AnswerButtons";
 import { BidQuestion } from "./BidQuestion";
 import { ChoiceQuestion } from "./ChoiceQuestion";
@@ -16,33 +18,31 @@ interface QuestionViewProps {
 }
 
 function QuestionTable({ item, onAnswer }: QuestionViewProps): ReactNode {
+  const { isVeryShort, isWide } = useViewport();
   if (item.kind === "bid") return <BidQuestion item={item} />;
-  const { prompt, auction } = item;
-  if (item.kind === "play")
-    return (
-      <DealQuestion
-        prompt={prompt}
-        diagram={item.diagram}
-        auction={auction}
-        onPlayCard={onAnswer}
-      />
-    );
-  return item.diagram ? (
-    <DealQuestion prompt={prompt} diagram={item.diagram} auction={auction} />
-  ) : (
-    <ChoiceQuestion item={item} />
+  if (item.kind === "mc") return <ChoiceQuestion item={item} />;
+  const { prompt, diagram, auction } = item;
+  const isCrowded = isVeryShort || (auction !== undefined && !isWide);
+  return (
+    <DealQuestion
+      prompt={prompt}
+      diagram={diagram}
+      auction={auction}
+      isCompact={isCrowded && !isShortEnding(diagram)}
+      onPlayCard={onAnswer}
+    />
   );
 }
 
 /** An unanswered item: the table above, the answers below. */
 export function QuestionView({ item, onAnswer }: QuestionViewProps): ReactNode {
   const colors = useColors();
-  const bottomInset = useSafeAreaInsets().bottom;
+  const marginBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm);
   return (
     <HintedScrollView
-      hintColor={colors.page}
-      style={[styles.frame, { marginBottom: bottomInset }]}
-      contentStyle={[styles.content, bottomInset === 0 && styles.padded]}
+      fadeColor={colors.page}
+      style={[styles.frame, { marginBottom }]}
+      contentStyle={styles.content}
     >
       <QuestionTable item={item} onAnswer={onAnswer} />
       {item.kind !== "play" && <AnswerButtons item={item} onAnswer={onAnswer} />}
@@ -52,6 +52,6 @@ export function QuestionView({ item, onAnswer }: QuestionViewProps): ReactNode {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  padded: { paddingBottom: spacing.md },
-  content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm },
+
+  content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

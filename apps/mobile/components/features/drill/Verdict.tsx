@@ -3,7 +3,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Celebration } from "@/components/ui/Celebration";
 import { Icon } from "@/components/ui/Icon";
-import { useAnnouncement } from "@/components/ui/useAnnouncement";
+import { useScreenReaderFocus } from "@/components/ui/useScreenReaderFocus";
+import { toSpokenText } from "@/text/spokenText";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, spacing } from "@/theme/tokens";
 
@@ -15,25 +16,24 @@ export function VerdictTitle({ isCorrect }: { isCorrect: boolean }): ReactNode {
   const { title, tint } = isCorrect ? CORRECT : INCORRECT;
   const color = useColors().tints[tint].foreground;
   return (
-    <AppText
-      role="heading"
-      variant="heading"
-      color={color}
-      maxFontSizeMultiplier={maxFontScale.grid}
-      style={styles.text}
-    >
+    <AppText role="heading" variant="heading" color={color} style={styles.text}>
       {title}
     </AppText>
   );
 }
 
-/** "Correct" or "Incorrect" with a line of detail, which screen readers announce. */
+/** "Correct" or "Incorrect" with a line of detail. It takes the screen reader's focus. */
 export function Verdict({ isCorrect, detail }: { isCorrect: boolean; detail: string }): ReactNode {
   const { title, icon, tint } = isCorrect ? CORRECT : INCORRECT;
   const color = useColors().tints[tint].foreground;
-  useAnnouncement(`${title}. ${detail}`);
   return (
-    <View style={styles.verdict}>
+    <View
+      ref={useScreenReaderFocus()}
+      accessible
+      role="group"
+      aria-label={toSpokenText(`${title}. ${detail}`)}
+      style={styles.verdict}
+    >
       <View style={styles.icon}>
         {isCorrect && <Celebration size="small" />}
         <Icon name={icon} size={ICON_SIZE} color={color} />
@@ -42,7 +42,7 @@ export function Verdict({ isCorrect, detail }: { isCorrect: boolean; detail: str
       <AppText
         variant="detail"
         isSecondary
-        maxFontSizeMultiplier={maxFontScale.grid}
+        maxFontSizeMultiplier={maxFontScale.button}
         style={styles.text}
       >
         {detail}

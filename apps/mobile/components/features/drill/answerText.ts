@@ -1,11 +1,12 @@
-import { formatHandWithSymbols, parseHand } from "@tenace/bridge-engine";
+import { parseHand } from "@tenace/bridge-engine";
 import type { Item } from "@tenace/content";
 import { type DrillAnswer, formatAnswer } from "@tenace/learning-engine";
+import { formatHoldings } from "@/text/holdings";
 
 /** Quotes an answer of several words, so that it reads as part of a sentence. */
 function quoteAnswer(item: Item, answer: string): string {
   const text = formatAnswer(item, answer);
-  return text.includes(" ") ? `“${text}”` : text;
+  return text.includes(" ") && !text.includes("“") ? `“${text}”` : text;
 }
 
 export function describeChoice({ item, grade }: DrillAnswer): string {
@@ -20,5 +21,5 @@ export function describeMiss(answer: DrillAnswer): string {
 export function describeItem(item: Item): string {
   const isBiddingItem =
     item.kind === "bid" || (item.kind === "mc" && item.assertion?.type === "bidPromise");
-  return isBiddingItem && item.hand ? formatHandWithSymbols(parseHand(item.hand)) : item.prompt;
+  return isBiddingItem && item.hand ? formatHoldings(parseHand(item.hand)) : item.prompt;
 }

@@ -12,6 +12,8 @@ export interface ReplayController {
   readonly frame: TableFrame;
   readonly trickNumbers: readonly number[];
   readonly isQuestionTrick: boolean;
+  /** False until the learner uses a control. */
+  readonly isManual: boolean;
   /** "idle" before the learner starts the replay, and after it ends. */
   readonly status: "idle" | "playing" | "paused";
   readonly canStepBack: boolean;
@@ -25,7 +27,6 @@ interface Playback {
   readonly frameIndex: number;
   /** Frames advance on a timer until this one. */
   readonly stopIndex: number;
-  /** False until the learner uses a control. */
   readonly isManual: boolean;
 }
 
@@ -68,6 +69,7 @@ export function useReplay(item: PlayItem, chosenCard: Card): ReplayController {
     frame,
     trickNumbers: [...new Set(frames.map(({ trickNumber }) => trickNumber))],
     isQuestionTrick: frame.trickNumber === chosenFrame.trickNumber,
+    isManual,
     status,
     canStepBack: frameIndex > 0,
     canStepForward: showsChosenFrame || frameIndex < lastIndex,

@@ -5,6 +5,7 @@ import {
   listWeakRuleIds,
 } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
+import { PLUS_FEATURES } from "@/components/features/paywall/plusFeatures";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { AppButton } from "@/components/ui/AppButton";
@@ -22,7 +23,7 @@ import { DrillPlayer } from "../drill/DrillPlayer";
 import { useDrill } from "../drill/useDrill";
 import { Summary } from "../results/Summary";
 
-const TITLE = "Endless practice";
+const TITLE = PLUS_FEATURES.endless.title;
 
 const FILTER_LABELS: Record<EndlessFilter, string> = {
   all: "All hands",

@@ -4,6 +4,7 @@ import Markdown, { AstRenderer, MarkdownIt } from "react-native-markdown-display
 import { AppButton } from "@/components/ui/AppButton";
 import { AppText } from "@/components/ui/AppText";
 import { ModalSheet } from "@/components/ui/ModalSheet";
+import { joinNumberGroups } from "@/text/lineBreaks";
 import { MARKDOWN_RULES, OpenTermContext } from "./markdownRules";
 
 // The library otherwise builds a parser and a style sheet for every text.
@@ -26,7 +27,7 @@ export function LessonText({ markdown }: { markdown: string }): ReactNode {
           footer={<AppButton label="Got it" onPress={closeDefinition} />}
           onClose={closeDefinition}
         >
-          <AppText>{entry.definition}</AppText>
+          <AppText>{joinNumberGroups(entry.definition)}</AppText>
         </ModalSheet>
       )}
     </OpenTermContext>

@@ -4,6 +4,7 @@ import type { ASTNode, RenderRules } from "react-native-markdown-display";
 import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { renderSymbols } from "@/components/ui/renderSymbols";
+import { joinNumberGroups } from "@/text/lineBreaks";
 import { toSpokenText } from "@/text/spokenText";
 import { useAppTheme, useColors } from "@/theme/AppThemeProvider";
 import { fonts, spacing, type TextVariant } from "@/theme/tokens";
@@ -26,7 +27,7 @@ function GlossaryLink({ termId, children }: { termId: string; children: ReactNod
 }
 
 function SymbolText({ text }: { text: string }): ReactNode {
-  return renderSymbols(text, useAppTheme());
+  return renderSymbols(joinNumberGroups(text), useAppTheme());
 }
 
 function getPlainText(node: ASTNode): string {

@@ -1,10 +1,5 @@
 import { listRooms } from "@tenace/content";
-import {
-  buildDailySession,
-  getCurrentStreak,
-  getReviewQueue,
-  getRoomProgress,
-} from "@tenace/learning-engine";
+import { buildDailySession, getCurrentStreak, getReviewQueue } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useHasPlus } from "@/billing/useEntitlement";
@@ -29,7 +24,7 @@ function StreakBadge({ dayCount }: { dayCount: number }): ReactNode {
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={`Streak: ${text}`}
       style={[styles.streak, { backgroundColor: background }]}
     >
@@ -72,7 +67,7 @@ export function HomeScreen(): ReactNode {
             <RoomTile
               key={room.id}
               room={room}
-              percent={getRoomProgress(progress, room.id).percent}
+              progress={progress}
               style={{ flexGrow: 1, flexBasis: hasLargeText ? "100%" : "45%" }}
             />
           ))}

@@ -13,9 +13,9 @@ import { useViewport } from "@/theme/useViewport";
 import { PLUS_FEATURES } from "../paywall/plusFeatures";
 
 const MODES = [
-  { id: "endless", title: "Endless", spokenTitle: "Endless practice" },
-  { id: "review", title: "Review", spokenTitle: "Mistake review" },
-  { id: "timed", title: "Timed", spokenTitle: "Timed challenge" },
+  { id: "endless", shortTitle: "Endless" },
+  { id: "review", shortTitle: "Review" },
+  { id: "timed", shortTitle: "Timed" },
 ] as const;
 
 const MAX_BADGE_COUNT = 99;
@@ -35,13 +35,13 @@ export function PlusTiles({
   return (
     <>
       <View style={styles.modes}>
-        {MODES.map(({ id, title, spokenTitle }) => {
-          const { icon, tint } = PLUS_FEATURES[id];
+        {MODES.map(({ id, shortTitle }) => {
+          const { title, icon, tint } = PLUS_FEATURES[id];
           const hasDueBadge = hasPlus && id === "review" && dueCount > 0;
           return (
             <TouchablePanel
               key={id}
-              label={hasDueBadge ? `${spokenTitle}, ${dueCount} due` : spokenTitle + lockSuffix}
+              label={hasDueBadge ? `${title}, ${dueCount} due` : title + lockSuffix}
               onPress={() => openPath(`/${id}`)}
               style={[styles.mode, { flexBasis: hasLargeText ? "45%" : 0 }]}
             >
@@ -55,18 +55,18 @@ export function PlusTiles({
                   />
                 )}
               </View>
-              <AppText variant="rowTitle">{title}</AppText>
+              <AppText variant="rowTitle">{shortTitle}</AppText>
             </TouchablePanel>
           );
         })}
       </View>
       <TouchablePanel
-        label={`Advanced Tables${lockSuffix}`}
+        label={PLUS_FEATURES.advanced.title + lockSuffix}
         onPress={() => openPath("/advanced")}
         style={styles.advanced}
       >
         <Row
-          title="Advanced Tables"
+          title={PLUS_FEATURES.advanced.title}
           detail="Conventions, play, duplicate"
           leading={<TintedIcon {...PLUS_FEATURES.advanced} />}
           status={!hasPlus && <Chip tint="gold" icon="lock-closed" label="Plus" />}

@@ -13,6 +13,8 @@ import { useOpenTerms } from "./useOpenTerms";
 
 interface PaywallLayoutProps {
   readonly isSubscriber: boolean;
+  /** Shortens the heading, so that a notice does not push a plan out of view. */
+  readonly hasNotice: boolean;
   readonly plans: ReactNode;
   /** The purchase button and its terms. They are pinned, unless they would cover the plans. */
   readonly children: ReactNode;
@@ -31,7 +33,12 @@ function FeatureList(): ReactNode {
   );
 }
 
-export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutProps): ReactNode {
+export function PaywallLayout({
+  isSubscriber,
+  hasNotice,
+  plans,
+  children,
+}: PaywallLayoutProps): ReactNode {
   const { openPath } = useAppNavigation();
   const { isShort, hasLargeText } = useViewport();
   const openTerms = useOpenTerms();
@@ -54,11 +61,15 @@ export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutPr
             <AppText role="heading" variant="title">
               Tenace Plus
             </AppText>
-            <AppText variant="row" isSecondary>
-              The four rooms stay free.
-            </AppText>
+            {!hasNotice && (
+              <AppText variant="row" isSecondary>
+                The four rooms stay free.
+              </AppText>
+            )}
           </View>
-          {!hasLargeText && <CardFan cards={["SA", "SQ"]} cardWidth={isShort ? 40 : 56} />}
+          {!hasLargeText && !hasNotice && (
+            <CardFan cards={["SA", "SQ"]} cardWidth={isShort ? 40 : 56} />
+          )}
         </View>
         {!arePlansFirst && <FeatureList />}
         {plans}
@@ -74,8 +85,7 @@ const styles = StyleSheet.create({
   features: {
     flexGrow: 1,
     justifyContent: "space-evenly",
-    gap: spacing.sm,
-    marginVertical: spacing.xs,
+    gap: spacing.xs,
   },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   text: { flex: 1 },

@@ -67,6 +67,19 @@ export function PaywallScreen({ nextPath }: { nextPath: string | undefined }): R
     );
   }
 
+  if (outcome === "Pending") {
+    return (
+      <MessageScreen
+        icon="hourglass-outline"
+        tint="gold"
+        title="Almost there"
+        detail={STORE_NOTICES.Pending.message}
+      >
+        <AppButton label="Keep learning" onPress={goBack} />
+      </MessageScreen>
+    );
+  }
+
   const backdrop = (
     <View style={styles.backdrop}>
       <Glow center={colors.felt.center} edge={colors.page} originX="85%" />

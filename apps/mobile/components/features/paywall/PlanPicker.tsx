@@ -25,6 +25,7 @@ export function PlanPicker({
   notice,
   runAction,
   pendingKind,
+  outcome,
 }: PlanPickerProps): ReactNode {
   const { billing } = useServices();
   const {
@@ -38,7 +39,11 @@ export function PlanPicker({
 
   if (!products) {
     return (
-      <PaywallLayout isSubscriber={isSubscriber} plans={<PriceStatus isLoading={isFetching} />}>
+      <PaywallLayout
+        isSubscriber={isSubscriber}
+        hasNotice={outcome !== null}
+        plans={<PriceStatus isLoading={isFetching} />}
+      >
         <AppButton
           label={isFetching ? "Subscribe" : "Try again"}
           isDisabled={isFetching}
@@ -64,7 +69,7 @@ export function PlanPicker({
     />
   ));
   return (
-    <PaywallLayout isSubscriber={isSubscriber} plans={plans}>
+    <PaywallLayout isSubscriber={isSubscriber} hasNotice={outcome !== null} plans={plans}>
       {isLifetimeSelected && isSubscriber && (
         <>
           <Notice

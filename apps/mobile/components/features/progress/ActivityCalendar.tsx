@@ -34,7 +34,7 @@ function CalendarDay({ total, today }: { total: DayTotal; today: Day }): ReactNo
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={`${formatMonthAndDay(day)}: ${formatCount(answerCount, "answer")}`}
       style={styles.cell}
     >

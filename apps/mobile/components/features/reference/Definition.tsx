@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { joinNumberGroups } from "@/text/lineBreaks";
 import { spacing } from "@/theme/tokens";
 
 export const Definition = memo(function Definition({
@@ -14,7 +15,7 @@ export const Definition = memo(function Definition({
     <View style={styles.definition}>
       <AppText variant="button">{term}</AppText>
       <AppText variant="row" isSecondary>
-        {text}
+        {joinNumberGroups(text)}
       </AppText>
     </View>
   );

@@ -26,7 +26,7 @@ export function SummaryTable({ title, columns, rows }: TableSection): ReactNode 
           <View
             key={label}
             accessible
-            role="img"
+            role="group"
             aria-label={toSpokenText([label, ...spokenCells].join(". "))}
             style={styles.row}
           >

@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Celebration } from "@/components/ui/Celebration";
 import { Chip } from "@/components/ui/Chip";
 import { FigureRing } from "@/components/ui/FigureRing";
-import { useAnnouncement } from "@/components/ui/useAnnouncement";
+import { useScreenReaderFocus } from "@/components/ui/useScreenReaderFocus";
 import { spacing } from "@/theme/tokens";
 
 export interface ScoreHeroProps {
@@ -29,7 +29,7 @@ export function ScoreHero({
   achievement,
 }: ScoreHeroProps): ReactNode {
   const spokenScore = `${tally.correctCount} of ${tally.answerCount} correct`;
-  useAnnouncement([headline, spokenScore, achievement].filter(Boolean).join(". "));
+
   return (
     <View style={styles.hero}>
       <View>
@@ -42,15 +42,23 @@ export function ScoreHero({
           caption={tally.answerCount > 0 ? `of ${tally.answerCount}` : "answers"}
         />
       </View>
-      <AppText role="heading" variant="title" isCentered style={styles.headline}>
-        {headline}
-      </AppText>
-      {achievement !== undefined && <Chip tint="gold" icon="star" label={achievement} />}
+      <View
+        ref={useScreenReaderFocus()}
+        accessible
+        role="heading"
+        aria-label={[headline, spokenScore, achievement].filter(Boolean).join(". ")}
+        style={styles.headline}
+      >
+        <AppText variant="title" isCentered>
+          {headline}
+        </AppText>
+        {achievement !== undefined && <Chip tint="gold" icon="star" label={achievement} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.xs },
-  headline: { marginTop: spacing.md },
+  hero: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.lg },
+  headline: { alignItems: "center", gap: spacing.xs },
 });

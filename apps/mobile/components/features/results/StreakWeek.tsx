@@ -27,7 +27,7 @@ export function StreakWeek(): ReactNode {
           <View
             key={day}
             accessible
-            role="img"
+            role="group"
             aria-label={`${formatWeekday(day)}: ${isMarked ? "done" : "not done"}`}
             style={styles.day}
           >

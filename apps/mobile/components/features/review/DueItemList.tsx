@@ -1,6 +1,7 @@
 import { findItemQuiz } from "@tenace/content";
 import { findItemByKey, type ReviewEntry } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
+import { PLUS_FEATURES } from "@/components/features/paywall/plusFeatures";
 import { Row } from "@/components/ui/Row";
 import { RowSection } from "@/components/ui/Section";
 import { TextButton } from "@/components/ui/TextButton";
@@ -11,7 +12,7 @@ const PAGE_SIZE = 10;
 
 function DueItemRow({ entry }: { entry: ReviewEntry }): ReactNode {
   const item = findItemByKey(entry.itemKey);
-  const source = findItemQuiz(entry.itemKey)?.loadPack().title ?? "Endless practice";
+  const source = findItemQuiz(entry.itemKey)?.loadPack().title ?? PLUS_FEATURES.endless.title;
   const stage = entry.stage === 0 ? "Missed last time" : describeStage(entry.stage);
   return item && <Row title={describeItem(item)} detail={`${source} · ${stage}`} />;
 }

@@ -32,7 +32,7 @@ export function ReviewForecast({
             <View
               key={day}
               accessible
-              role="img"
+              role="group"
               aria-label={`${formatWeekday(day)}: ${dueCount} due`}
               style={styles.column}
             >

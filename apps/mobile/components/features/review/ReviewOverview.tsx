@@ -1,4 +1,4 @@
-import { getReviewQueue, type ReviewQueue } from "@tenace/learning-engine";
+import { getReviewQueue, type ReviewEntry, type ReviewQueue } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { Message } from "@/components/layout/Message";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/layout/Screen";
@@ -6,6 +6,7 @@ import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { AppButton } from "@/components/ui/AppButton";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
+import { useBackSwipe } from "@/navigation/useBackSwipe";
 import { useProgress } from "@/progress/useProgress";
 import { useToday } from "@/services/services";
 import { formatCount, formatMonthAndDay } from "@/text/format";
@@ -21,11 +22,13 @@ function getHeadline({ dueEntries, upcomingEntries: [nextEntry] }: ReviewQueue):
     : "No mistakes yet";
 }
 
-export function ReviewOverview({
-  onStart,
-}: {
-  onStart: (itemKeys: readonly string[]) => void;
-}): ReactNode {
+interface ReviewOverviewProps {
+  readonly roundItemCount: number;
+  readonly onStart: (dueEntries: readonly ReviewEntry[]) => void;
+}
+
+export function ReviewOverview({ roundItemCount, onStart }: ReviewOverviewProps): ReactNode {
+  useBackSwipe();
   const { goBack, openPath } = useAppNavigation();
   const today = useToday();
   const queue = getReviewQueue(useProgress(), today, true);
@@ -33,7 +36,7 @@ export function ReviewOverview({
   const hasDueItems = dueEntries.length > 0;
   return (
     <Screen>
-      <ScreenHeader title="Mistake review" onBack={goBack} />
+      <ScreenHeader title={PLUS_FEATURES.review.title} onBack={goBack} />
       <ScreenBody>
         <Message
           picture={
@@ -44,7 +47,11 @@ export function ReviewOverview({
             )
           }
           title={getHeadline(queue)}
-          detail="Each miss comes back at longer gaps until you know it for good."
+          detail={
+            dueEntries.length > roundItemCount
+              ? `They come in rounds of ${roundItemCount}, so you can stop whenever you like.`
+              : "Each miss comes back at longer gaps until you know it for good."
+          }
         />
         {(hasDueItems || upcomingEntries.length > 0) && (
           <ReviewForecast upcomingEntries={upcomingEntries} today={today} />
@@ -53,10 +60,7 @@ export function ReviewOverview({
       </ScreenBody>
       <ScreenFooter>
         {hasDueItems ? (
-          <AppButton
-            label="Start"
-            onPress={() => onStart(dueEntries.map(({ itemKey }) => itemKey))}
-          />
+          <AppButton label="Start" onPress={() => onStart(dueEntries)} />
         ) : (
           <AppButton label="Deal some fresh hands" onPress={() => openPath("/endless")} />
         )}

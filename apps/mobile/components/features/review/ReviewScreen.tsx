@@ -1,34 +1,38 @@
+import type { ReviewEntry } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
-import { AppButton } from "@/components/ui/AppButton";
+import { Quiz } from "@/components/features/drill/Quiz";
+import { PLUS_FEATURES } from "@/components/features/paywall/plusFeatures";
 import { PlusGate } from "@/navigation/PlusGate";
-import { Quiz } from "../drill/Quiz";
-import { Summary } from "../results/Summary";
 import { ReviewOverview } from "./ReviewOverview";
+import { ReviewSummary } from "./ReviewSummary";
 
-const TITLE = "Mistake review";
+/** About five minutes of questions. */
+const ROUND_ITEM_COUNT = 10;
 
-/** Only the overview is gated, so that a lapse does not interrupt a review in progress. */
+/** Only the overview is gated, so that a lapse does not interrupt a round in progress. */
 export function ReviewScreen(): ReactNode {
   const [itemKeys, setItemKeys] = useState<readonly string[] | null>(null);
+
+  function startRound(dueEntries: readonly ReviewEntry[]): void {
+    setItemKeys(dueEntries.slice(0, ROUND_ITEM_COUNT).map(({ itemKey }) => itemKey));
+  }
+
   if (!itemKeys) {
     return (
       <PlusGate path="/review">
-        <ReviewOverview onStart={setItemKeys} />
+        <ReviewOverview roundItemCount={ROUND_ITEM_COUNT} onStart={startRound} />
       </PlusGate>
     );
   }
   return (
     <Quiz
-      title={TITLE}
+      key={itemKeys.join()}
+      title={PLUS_FEATURES.review.title}
       mode="review"
       itemKeys={itemKeys}
       leaveMessage="Your answers so far are saved. The rest will wait for you."
       renderSummary={(results) => (
-        <Summary
-          title={TITLE}
-          results={results}
-          footer={<AppButton label="Done" onPress={() => setItemKeys(null)} />}
-        />
+        <ReviewSummary results={results} onContinue={startRound} onDone={() => setItemKeys(null)} />
       )}
     />
   );

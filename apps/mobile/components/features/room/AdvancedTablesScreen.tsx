@@ -1,6 +1,6 @@
 import { listRooms } from "@tenace/content";
-import { getRoomProgress } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
+import { PLUS_FEATURES } from "@/components/features/paywall/plusFeatures";
 import { Screen, ScreenBody } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { AppText } from "@/components/ui/AppText";
@@ -14,17 +14,13 @@ export function AdvancedTablesScreen(): ReactNode {
   const progress = useProgress();
   return (
     <Screen>
-      <ScreenHeader title="Advanced Tables" onBack={goBack} />
+      <ScreenHeader title={PLUS_FEATURES.advanced.title} onBack={goBack} />
       <ScreenBody reachesBottomEdge>
         <AppText isSecondary>
           Three tables take you from the beginner rooms to your first club game.
         </AppText>
         {listRooms("plus").map((room) => (
-          <RoomTile
-            key={room.id}
-            room={room}
-            percent={getRoomProgress(progress, room.id).percent}
-          />
+          <RoomTile key={room.id} room={room} progress={progress} />
         ))}
         <ConventionsAdvice />
       </ScreenBody>

@@ -2,6 +2,7 @@ import { type Lesson, listRoomLessons, type Room } from "@tenace/content";
 import { findLessonProgress, getRoomProgress } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { useHasPlus } from "@/billing/useEntitlement";
+import { PLUS_FEATURES } from "@/components/features/paywall/plusFeatures";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { AppButton } from "@/components/ui/AppButton";
@@ -53,7 +54,9 @@ export function RoomScreen({ room }: { room: Room }): ReactNode {
           {lessons.filter((lesson) => !lesson.isExtra).map(renderLesson)}
         </RowSection>
         {extraSets.length > 0 && (
-          <RowSection title="Extra sets">{extraSets.map(renderLesson)}</RowSection>
+          <RowSection title={PLUS_FEATURES.extraSets.title}>
+            {extraSets.map(renderLesson)}
+          </RowSection>
         )}
       </ScreenBody>
       {nextLesson && (

@@ -1,4 +1,5 @@
 import type { Room } from "@tenace/content";
+import { getRoomProgress, type Progress } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { AppText } from "@/components/ui/AppText";
@@ -13,31 +14,38 @@ import { ROOM_APPEARANCES } from "./roomAppearance";
 
 interface RoomTileProps {
   readonly room: Room;
-  readonly percent: number;
+
+  readonly progress: Progress;
   readonly style?: StyleProp<ViewStyle>;
 }
 
-export function RoomTile({ room, percent, style }: RoomTileProps): ReactNode {
+export function RoomTile({ room, progress, style }: RoomTileProps): ReactNode {
   const { openPath } = useAppNavigation();
   const { isNarrow, isWide } = useViewport();
+  const { percent, nextLesson } = getRoomProgress(progress, room.id);
   const appearance = ROOM_APPEARANCES[room.id];
   return (
     <TouchablePanel
       label={`${room.title}, ${percent}% complete`}
       accessibilityHint={room.subtitle}
       onPress={() => openPath(getRoomPath(room.id))}
-      style={[styles.tile, style]}
+      style={[styles.tile, isWide && styles.wideTile, style]}
     >
       <View style={styles.topRow}>
-        <TintedIcon {...appearance} />
+        <TintedIcon {...appearance} size={isWide ? 64 : 40} />
         <AppText variant="row" isSecondary>{`${percent}%`}</AppText>
       </View>
-      <View style={isWide ? styles.lowText : styles.text}>
+      <View style={styles.text}>
         <AppText variant={isNarrow ? "rowTitle" : "subheading"}>{room.title}</AppText>
         <AppText variant="detail" isSecondary>
           {room.subtitle}
         </AppText>
       </View>
+      {isWide && (
+        <AppText variant="detail">
+          {nextLesson ? `Up next: ${nextLesson.loadPack().title}` : "Every lesson is done"}
+        </AppText>
+      )}
       <Meter fraction={percent / 100} tint={appearance.tint} />
     </TouchablePanel>
   );
@@ -46,6 +54,6 @@ export function RoomTile({ room, percent, style }: RoomTileProps): ReactNode {
 const styles = StyleSheet.create({
   tile: { gap: spacing.sm, paddingHorizontal: spacing.md },
   text: { flexGrow: 1 },
-  lowText: { flexGrow: 1, justifyContent: "flex-end" },
+  wideTile: { paddingHorizontal: spacing.lg },
   topRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 });

@@ -5,6 +5,7 @@ import { Row } from "@/components/ui/Row";
 import { RowSection } from "@/components/ui/Section";
 import { Touchable } from "@/components/ui/Touchable";
 import { useSetting, useSettingsStore } from "@/settings/useSettings";
+import { toSpokenText } from "@/text/spokenText";
 import { useColors } from "@/theme/AppThemeProvider";
 
 const APPEARANCE_OPTIONS = [
@@ -40,6 +41,7 @@ function SwitchRow({ name, title, detail }: SwitchRowProps): ReactNode {
       role="switch"
       aria-checked={isOn}
       label={title}
+      accessibilityHint={toSpokenText(detail)}
       onPress={() => settingsStore.setState({ [name]: !isOn })}
     >
       <Row title={title} detail={detail} trailing={indicator} />

@@ -13,6 +13,7 @@ import { AppText } from "@/components/ui/AppText";
 import { toSpokenText } from "@/text/spokenText";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 
 const COLUMN_SEATS: readonly Seat[] = ["W", "N", "E", "S"];
 /** Just under a quarter, so that pixel rounding never wraps the fourth column. */
@@ -36,14 +37,20 @@ function describeAuction(auction: TableAuction, learnerSeat: Seat | undefined): 
   return toSpokenText(parts.filter(Boolean).join(". "));
 }
 
+interface AuctionGridProps {
+  readonly auction: TableAuction;
+  readonly learnerSeat?: Seat;
+  /** Prints the three passes that end the auction as "All pass". */
+  readonly isAbridged?: boolean;
+}
+
 /** The calls in four columns. A question mark shows when `learnerSeat` is to call. */
 export function AuctionGrid({
   auction,
   learnerSeat,
-}: {
-  auction: TableAuction;
-  learnerSeat?: Seat;
-}): ReactNode {
+  isAbridged = false,
+}: AuctionGridProps): ReactNode {
+  const { isShort, isWide } = useViewport();
   const colors = useColors();
   const accentColor = colors.tints.blue.foreground;
   const cellProps = {
@@ -51,14 +58,22 @@ export function AuctionGrid({
     maxFontSizeMultiplier: maxFontScale.grid,
     style: styles.cell,
   };
-  const calls = auction.calls.map((call, index) => ({ call, callNumber: index + 1 }));
+  const endsWithAllPass = isAbridged && isAuctionComplete(auction);
+  const calls = (endsWithAllPass ? auction.calls.slice(0, -3) : auction.calls).map(
+    (call, index) => ({ call, callNumber: index + 1 }),
+  );
   const vulnerabilityLabel = VULNERABILITY_LABELS[auction.vulnerability];
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={describeAuction(auction, learnerSeat)}
-      style={[styles.grid, { backgroundColor: colors.tablePanel, borderColor: colors.border }]}
+      style={[
+        styles.grid,
+        isShort && styles.shortGrid,
+        isWide && styles.wideGrid,
+        { backgroundColor: colors.tablePanel, borderColor: colors.border },
+      ]}
     >
       <View style={styles.cells}>
         {COLUMN_SEATS.map((seat) => (
@@ -84,6 +99,11 @@ export function AuctionGrid({
             {call === "XX" ? "Redbl" : formatCall(call)}
           </AppText>
         ))}
+        {endsWithAllPass && (
+          <AppText variant="row" isSecondary {...cellProps}>
+            All pass
+          </AppText>
+        )}
         {!isAuctionComplete(auction) && getSeatToCall(auction) === learnerSeat && (
           <AppText variant="rowTitle" color={accentColor} {...cellProps}>
             ?
@@ -91,7 +111,12 @@ export function AuctionGrid({
         )}
       </View>
       {vulnerabilityLabel && (
-        <AppText variant="detail" color={colors.tints.red.foreground} isCentered>
+        <AppText
+          variant="detail"
+          color={colors.tints.red.foreground}
+          isCentered
+          maxFontSizeMultiplier={maxFontScale.grid}
+        >
           {vulnerabilityLabel}
         </AppText>
       )}
@@ -109,7 +134,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
+  shortGrid: { gap: 0, paddingVertical: spacing.xs },
+  wideGrid: { maxWidth: 460 },
   cells: { flexDirection: "row", flexWrap: "wrap" },
-
   cell: { width: `${CELL_WIDTH_PERCENT}%` },
 });

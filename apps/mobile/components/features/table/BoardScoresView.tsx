@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { formatSignedNumber } from "@/text/format";
 import { useColors } from "@/theme/AppThemeProvider";
-import { spacing } from "@/theme/tokens";
+import { maxFontScale, spacing } from "@/theme/tokens";
 
 /** The scores of the pairs that held the same cards on one board. */
 export function BoardScoresView({ boardScores }: { boardScores: BoardScores }): ReactNode {
@@ -20,15 +20,15 @@ export function BoardScoresView({ boardScores }: { boardScores: BoardScores }): 
   ];
   return (
     <Panel style={[styles.panel, { backgroundColor: colors.tablePanel }]}>
-      <AppText variant="label" isSecondary>
+      <AppText maxFontSizeMultiplier={maxFontScale.grid} variant="label" isSecondary>
         Scores on this board
       </AppText>
       {rows.map(({ name, score, color }) => (
         <View key={name} accessible style={styles.row}>
-          <AppText variant="row" color={color}>
+          <AppText maxFontSizeMultiplier={maxFontScale.grid} variant="row" color={color}>
             {name}
           </AppText>
-          <AppText variant="rowTitle" color={color}>
+          <AppText maxFontSizeMultiplier={maxFontScale.grid} variant="rowTitle" color={color}>
             {formatSignedNumber(score)}
           </AppText>
         </View>
@@ -38,6 +38,6 @@ export function BoardScoresView({ boardScores }: { boardScores: BoardScores }): 
 }
 
 const styles = StyleSheet.create({
-  panel: { width: 260, gap: spacing.xs },
+  panel: { minWidth: 260, gap: spacing.xs / 2, paddingVertical: spacing.md },
   row: { flexDirection: "row", justifyContent: "space-between" },
 });

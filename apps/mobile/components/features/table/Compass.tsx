@@ -12,10 +12,14 @@ export function getEdgeSeat(bottomSeat: Seat, edge: TableEdge): Seat {
   return rotateSeat(bottomSeat, TABLE_EDGES.indexOf(edge));
 }
 
+export function isSideEdge(edge: TableEdge): boolean {
+  return edge === "left" || edge === "right";
+}
+
 interface CompassProps {
   readonly bottomSeat?: Seat;
-  /** Spreads the seats, unless the screen is short. */
-  readonly isSpacious?: boolean;
+  /** Spreads the seats over the parent's spare height. */
+  readonly isSpread?: boolean;
   readonly renderSeat: (seat: Seat, edge: TableEdge) => ReactNode;
   /** The center of the table. */
   readonly children?: ReactNode;
@@ -24,28 +28,33 @@ interface CompassProps {
 /** Arranges four seats around a center. */
 export function Compass({
   bottomSeat = "S",
-  isSpacious = false,
+  isSpread = false,
   renderSeat,
   children,
 }: CompassProps): ReactNode {
-  const gap = !useViewport().isShort && isSpacious ? spacing.xl : spacing.sm;
+  const spacerStyle = [styles.spacer, { height: useViewport().isShort ? spacing.xs : spacing.sm }];
   const renderEdge = (edge: TableEdge): ReactNode =>
     renderSeat(getEdgeSeat(bottomSeat, edge), edge);
   return (
-    <View style={[styles.compass, { gap }]}>
+    <View style={[styles.compass, isSpread && styles.spacer]}>
       {renderEdge("top")}
+      <View style={spacerStyle} />
       <View style={styles.middle}>
         <View style={styles.side}>{renderEdge("left")}</View>
         {children}
         <View style={styles.side}>{renderEdge("right")}</View>
       </View>
+      <View style={spacerStyle} />
       {renderEdge("bottom")}
+      <View style={styles.endSpacer} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   compass: { alignSelf: "stretch", alignItems: "center" },
+  spacer: { flexGrow: 2 },
+  endSpacer: { flexGrow: 1 },
   middle: {
     alignSelf: "stretch",
     flexDirection: "row",

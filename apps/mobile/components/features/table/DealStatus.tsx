@@ -8,12 +8,19 @@ import {
 import { type Diagram, getLearnerSeat, type TrickTally } from "@tenace/content";
 import type { ReactNode } from "react";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
-import { layout, maxFontScale } from "@/theme/tokens";
+import { useAppTheme } from "@/theme/AppThemeProvider";
+import { maxFontScale } from "@/theme/tokens";
 import { useTableMetrics } from "./tableMetrics";
+
+/** The width of the three chips at the default text size, with each wording of the tally. */
+const ROW_WIDTH = 360;
+const SHORT_ROW_WIDTH = 320;
 
 /** The contract, the trump suit and the tricks won, from the learner's side. */
 export function DealStatus({ diagram, tally }: { diagram: Diagram; tally: TrickTally }): ReactNode {
-  const isNarrow = useTableMetrics().tableWidth < layout.narrowWidth;
+  const { tableWidth } = useTableMetrics();
+  const maxScale = Math.max(1, Math.min(tableWidth / SHORT_ROW_WIDTH, maxFontScale.grid));
+  const isNarrow = tableWidth < ROW_WIDTH * Math.min(useAppTheme().fontScale, maxScale);
   const trump = getTrumpSuit(diagram.contract);
   const { declarerTrickCount, defenderTrickCount } = tally;
   const [ownCount, opposingCount] = isSameSide(getLearnerSeat(diagram), diagram.declarer)
@@ -22,17 +29,17 @@ export function DealStatus({ diagram, tally }: { diagram: Diagram; tally: TrickT
   return (
     <ChipGroup isCentered>
       <Chip
-        maxFontSizeMultiplier={maxFontScale.grid}
+        maxFontSizeMultiplier={maxScale}
         tint="purple"
         label={`${formatContract(diagram.contract)} by ${SEAT_NAMES[diagram.declarer]}`}
       />
       <Chip
-        maxFontSizeMultiplier={maxFontScale.grid}
+        maxFontSizeMultiplier={maxScale}
         tint="gold"
         label={trump ? `Trump ${SUIT_SYMBOLS[trump]}` : "No trump"}
       />
       <Chip
-        maxFontSizeMultiplier={maxFontScale.grid}
+        maxFontSizeMultiplier={maxScale}
         tint="green"
         label={
           isNarrow

@@ -2,17 +2,17 @@ import { getPartner, SEAT_NAMES, type Seat } from "@tenace/bridge-engine";
 import { type Diagram, getLearnerSeat, isOpeningLead } from "@tenace/content";
 import type { TableFrame } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
+import { View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
-import { maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
-import { Compass, getEdgeSeat, type TableEdge } from "./Compass";
+import { Compass, getEdgeSeat, isSideEdge, type TableEdge } from "./Compass";
 import { HandPanel } from "./HandPanel";
 import { HandView } from "./HandView";
+import { isShortEnding } from "./illustrationShape";
+import { Nameplate } from "./Nameplate";
 import { type CardChoice, PlayableHand } from "./PlayableHand";
 import { SeatMarker } from "./SeatMarker";
-import { describeHand } from "./spokenHand";
+import { describeHand } from "./spokenTable";
 import { type CardOutlines, TrickView } from "./TrickView";
 
 interface DealTableProps {
@@ -24,6 +24,8 @@ interface DealTableProps {
   readonly isRevealed?: boolean;
   /** Draws the top and bottom hands as panels too. */
   readonly isCompact?: boolean;
+  /** A hand that stays as cards when `isCompact`. */
+  readonly playableSeat?: Seat;
   readonly cardOutlines?: CardOutlines;
 }
 
@@ -41,10 +43,12 @@ export function DealTable({
   choice,
   isRevealed = false,
   isCompact = false,
+  playableSeat,
   cardOutlines,
 }: DealTableProps): ReactNode {
   const colors = useColors();
-  const { isShort } = useViewport();
+  const { isShort, isVeryShort } = useViewport();
+  const handScale = isShortEnding(diagram) && !isCompact ? "large" : "medium";
   const learnerSeat = getLearnerSeat(diagram);
   const isFaceUp = (seat: Seat): boolean => isRevealed || diagram.visibleSeats.includes(seat);
   const hasSidePanel =
@@ -52,19 +56,20 @@ export function DealTable({
 
   function renderSeat(seat: Seat, edge: TableEdge): ReactNode {
     const role = getSeatRole(seat, learnerSeat, diagram.declarer);
+    if (!isFaceUp(seat) && edge === "top" && isVeryShort && hasSidePanel) return null;
     if (!isFaceUp(seat))
       return (
         <SeatMarker
           seat={seat}
-          caption={isShort && edge === "top" ? undefined : role}
+          edge={edge}
+          caption={isVeryShort && edge === "top" ? undefined : role}
           hasCardBacks={isOpeningLead(diagram)}
         />
       );
 
     const hand = frame.hands[seat];
     const label = role ? `${SEAT_NAMES[seat]} · ${role}` : SEAT_NAMES[seat];
-    const isSide = edge === "left" || edge === "right";
-    if (isSide)
+    if (isSideEdge(edge))
       return (
         <HandPanel
           label={role === "Dummy" ? `Dummy (${seat})` : SEAT_NAMES[seat]}
@@ -72,41 +77,43 @@ export function DealTable({
           hand={hand}
         />
       );
-    if (isCompact) return <HandPanel label={label} spokenLabel={label} hand={hand} isHorizontal />;
+    if (isCompact && seat !== playableSeat)
+      return (
+        <HandPanel
+          label={isVeryShort ? seat : label}
+          spokenLabel={label}
+          hand={hand}
+          isHorizontal
+        />
+      );
 
-    const isToPlay = choice !== undefined && seat === frame.seatToPlay;
+    if (choice && seat === frame.seatToPlay)
+      return (
+        <PlayableHand
+          label={label}
+          hand={hand}
+          scale={handScale}
+          isDummy={role === "Dummy"}
+          {...choice}
+        />
+      );
     return (
-      <View style={styles.seat}>
-        <View
-          style={[
-            styles.nameplate,
-            { backgroundColor: isToPlay ? colors.active : colors.tablePanel },
-          ]}
-        >
-          <AppText
-            variant="detailBold"
-            maxFontSizeMultiplier={maxFontScale.grid}
-            color={isToPlay ? colors.onActive : colors.secondaryText}
-            isCentered
-          >
-            {isToPlay ? `${label} · to play` : label}
-          </AppText>
-        </View>
-        {isToPlay ? (
-          <PlayableHand hand={hand} {...choice} />
-        ) : (
-          <HandView cards={hand} spokenLabel={describeHand(label, hand)} scale="medium" />
-        )}
+      <View>
+        <Nameplate
+          text={label}
+          tint={{ foreground: colors.secondaryText, background: colors.tablePanel }}
+        />
+        <HandView cards={hand} spokenLabel={describeHand(label, hand)} scale={handScale} />
       </View>
     );
   }
 
   return (
-    <Compass bottomSeat={learnerSeat} renderSeat={renderSeat}>
+    <Compass isSpread bottomSeat={learnerSeat} renderSeat={renderSeat}>
       {(choice || isRevealed || frame.trick.cards.length > 0) && (
         <TrickView
           trick={frame.trick}
-          scale={hasSidePanel || isShort ? "small" : "medium"}
+          scale={hasSidePanel || isShort ? "small" : handScale}
           bottomSeat={learnerSeat}
           pendingSeat={frame.seatToPlay}
           cardOutlines={cardOutlines}
@@ -115,12 +122,3 @@ export function DealTable({
     </Compass>
   );
 }
-
-const styles = StyleSheet.create({
-  seat: { alignItems: "center", gap: spacing.xs },
-  nameplate: {
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs / 2,
-    borderRadius: radius.chip,
-  },
-});

@@ -1,19 +1,13 @@
-import {
-  formatRank,
-  getRank,
-  getSuitCards,
-  type Hand,
-  SUIT_SYMBOLS,
-  SUITS,
-  type Suit,
-} from "@tenace/bridge-engine";
+import { type Hand, SUIT_SYMBOLS, SUITS, type Suit } from "@tenace/bridge-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { formatRanks } from "@/text/holdings";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
-import { describeHand } from "./spokenHand";
+import { describeHand } from "./spokenTable";
+import { useTableMetrics } from "./tableMetrics";
 
 interface HandPanelProps {
   readonly label: string;
@@ -23,11 +17,11 @@ interface HandPanelProps {
   readonly isHorizontal?: boolean;
 }
 
-/** Returns one suit of a hand, such as "♠ K 10 4". */
-function formatHolding(hand: Hand, suit: Suit): string {
-  const ranks = getSuitCards(hand, suit).map((card) => formatRank(getRank(card)));
-  return `${SUIT_SYMBOLS[suit]} ${ranks.join(" ") || "—"}`;
-}
+/** Below this width the ranks use the smaller type, so that a five-card suit fits on a line. */
+const NARROW_TABLE_WIDTH = 330;
+
+/** The least width of a side panel, which makes the two sides match on most deals. */
+const SIDE_WIDTH_FRACTION = 0.27;
 
 /** A compact face-up hand, one suit a line. */
 export function HandPanel({
@@ -37,13 +31,40 @@ export function HandPanel({
   isHorizontal = false,
 }: HandPanelProps): ReactNode {
   const colors = useColors();
-  const variant = useViewport().isNarrow ? "detailBold" : "rowTitle";
+  const { isVeryShort } = useViewport();
+  const { tableWidth } = useTableMetrics();
+  const isNarrow = tableWidth < NARROW_TABLE_WIDTH;
+  const textProps = {
+    variant: isNarrow ? "detailBold" : "rowTitle",
+    maxFontSizeMultiplier: maxFontScale.grid,
+  } as const;
+
+  function renderSuit(suit: Suit): ReactNode {
+    const ranks = formatRanks(hand, suit);
+    if (isHorizontal)
+      return <AppText key={suit} {...textProps}>{`${SUIT_SYMBOLS[suit]} ${ranks}`}</AppText>;
+    return (
+      <View key={suit} style={styles.suit}>
+        <AppText {...textProps}>{SUIT_SYMBOLS[suit]}</AppText>
+        <AppText {...textProps} style={styles.ranks}>
+          {ranks}
+        </AppText>
+      </View>
+    );
+  }
+
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={describeHand(spokenLabel, hand)}
-      style={[styles.panel, { backgroundColor: colors.tablePanel, borderColor: colors.border }]}
+      style={[
+        styles.panel,
+        isHorizontal
+          ? isVeryShort && styles.inline
+          : { minWidth: tableWidth * SIDE_WIDTH_FRACTION },
+        { backgroundColor: colors.tablePanel, borderColor: colors.border },
+      ]}
     >
       <AppText
         variant="label"
@@ -53,30 +74,27 @@ export function HandPanel({
       >
         {label}
       </AppText>
-      <View style={isHorizontal && styles.horizontal}>
-        {SUITS.map((suit) => (
-          <AppText key={suit} variant={variant} maxFontSizeMultiplier={maxFontScale.grid}>
-            {formatHolding(hand, suit)}
-          </AppText>
-        ))}
-      </View>
+      <View style={isHorizontal && styles.horizontal}>{SUITS.map(renderSuit)}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {
-    minWidth: 84,
     maxWidth: "100%",
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radius.button,
     borderWidth: 1,
   },
+  inline: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  suit: { flexDirection: "row", gap: spacing.xs },
+  ranks: { flexShrink: 1 },
   horizontal: {
+    flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",
-    columnGap: spacing.md,
+    columnGap: spacing.sm + spacing.xs / 2,
   },
 });

@@ -46,7 +46,7 @@ export function HandView({
   }
 
   return (
-    <View accessible role="img" aria-label={spokenLabel}>
+    <View accessible role="group" aria-label={spokenLabel}>
       <CardRows cards={cards} scale={scale} renderCard={renderCard} />
     </View>
   );

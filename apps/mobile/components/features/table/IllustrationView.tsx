@@ -11,29 +11,18 @@ import { Compass } from "./Compass";
 import { DealStatus } from "./DealStatus";
 import { DealTable } from "./DealTable";
 import { HandView } from "./HandView";
+
 import { SeatMarker } from "./SeatMarker";
 import { SuitLayoutView } from "./SuitLayoutView";
-import { describeHand } from "./spokenHand";
+import { describeHand } from "./spokenTable";
 import { TrickView } from "./TrickView";
 
-interface IllustrationViewProps {
+export interface IllustrationViewProps {
   readonly illustration: Illustration;
   /** Uses less height, for a table that shares the screen with a long text. */
   readonly isCompact?: boolean;
   readonly showsPoints?: boolean;
   readonly showsWinningCard?: boolean;
-}
-
-export function hasIllustration({
-  hand,
-  cards,
-  trick,
-  auction,
-  diagram,
-  suitLayout,
-  boardScores,
-}: Illustration): boolean {
-  return [hand, cards, trick, auction, diagram, suitLayout, boardScores].some(Boolean);
 }
 
 function StaticDeal({ diagram, isCompact }: { diagram: Diagram; isCompact: boolean }): ReactNode {
@@ -59,21 +48,28 @@ export function IllustrationView({
   const hand = handText === undefined ? undefined : parseHand(handText);
   const learnerSeat = diagram ? getLearnerSeat(diagram) : hand && "S";
   return (
-    <View style={styles.illustration}>
+    <View style={[styles.illustration, trick && styles.growing]}>
       {auction && <AuctionGrid auction={auction} learnerSeat={learnerSeat} />}
       {diagram && <StaticDeal diagram={diagram} isCompact={isCompact} />}
       {suitLayout && <SuitLayoutView suitLayout={suitLayout} scale={scale} />}
       {boardScores && <BoardScoresView boardScores={boardScores} />}
       {trick && (
         <Compass
-          isSpacious={!isCompact && !hand}
-          renderSeat={(seat) => (
-            <SeatMarker seat={seat} caption={seat === trick.leader ? "Led" : undefined} />
-          )}
+          isSpread
+          renderSeat={(seat, edge) =>
+            !(hand && seat === "S") && (
+              <SeatMarker
+                seat={seat}
+                edge={edge}
+                caption={seat === trick.leader ? "Led" : undefined}
+              />
+            )
+          }
         >
           <TrickView
             trick={trick}
             scale={hand ? "small" : scale}
+            pendingSeat={hand && "S"}
             cardOutlines={
               showsWinningCard
                 ? { [getWinningCard(trick, trick.trump)]: cardOutline.correct }
@@ -102,4 +98,7 @@ export function IllustrationView({
   );
 }
 
-const styles = StyleSheet.create({ illustration: { alignItems: "center", gap: spacing.md } });
+const styles = StyleSheet.create({
+  illustration: { alignItems: "center", gap: spacing.md },
+  growing: { flexGrow: 1 },
+});

@@ -75,7 +75,7 @@ export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
               <View
                 key={spokenLabel}
                 accessible
-                role="img"
+                role="group"
                 aria-label={toSpokenText(spokenLabel)}
                 style={[
                   styles.cell,

@@ -1,38 +1,51 @@
 import { type Card, describeCard, getSuit, type Hand, SUIT_NAMES } from "@tenace/bridge-engine";
-import { type ReactNode, useEffect, useState } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { type ReactNode, useState } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
 import { Shake } from "@/components/ui/Shake";
-import { useToast } from "@/components/ui/Toast";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useHaptics } from "@/settings/useHaptics";
 import { useColors } from "@/theme/AppThemeProvider";
 import { motion } from "@/theme/tokens";
 import { CARD_GAP, CardRows } from "./CardRows";
+import { Nameplate } from "./Nameplate";
 import { type CardSize, PlayingCard } from "./PlayingCard";
+import type { CardScale } from "./tableMetrics";
 
 export interface CardChoice {
   readonly legalCards: readonly Card[];
   readonly onPlayCard: (card: Card) => void;
 }
 
+interface PlayableHandProps extends CardChoice {
+  readonly label: string;
+  readonly hand: Hand;
+  readonly scale: CardScale;
+  readonly isDummy: boolean;
+}
+
+function RejectionReason({ text }: { text: string }): ReactNode {
+  const { cardInk, pointBadge } = useColors();
+  useAnnouncement(text);
+  return <Nameplate text={text} tint={{ foreground: cardInk.black, background: pointBadge }} />;
+}
+
 /** The hand to play from. An illegal card shakes and says why, and is not reported as played. */
 export function PlayableHand({
+  label,
   hand,
+  scale,
+  isDummy,
   legalCards,
   onPlayCard,
-}: CardChoice & { hand: Hand }): ReactNode {
+}: PlayableHandProps): ReactNode {
   const colors = useColors();
   const playHaptic = useHaptics();
-  const setToast = useToast();
+
   const [rejection, setRejection] = useState<{ card: Card; tapCount: number } | null>(null);
   const [requiredSuit] = legalCards.map(getSuit);
   const rejectionReason =
-    requiredSuit && `You have a ${SUIT_NAMES[requiredSuit]}, so you must play one.`;
-
-  useEffect(() => {
-    if (!rejection || !rejectionReason) return;
-    setToast({ icon: "hand-left-outline", tint: "gold", message: rejectionReason });
-    return () => setToast(null);
-  }, [rejection, rejectionReason, setToast]);
+    requiredSuit &&
+    `${isDummy ? "Dummy has" : "You have"} a ${SUIT_NAMES[requiredSuit]}, so you must play one.`;
 
   function rejectCard(card: Card): void {
     playHaptic("illegal");
@@ -62,7 +75,19 @@ export function PlayableHand({
     );
   }
 
-  return <CardRows cards={hand} scale="medium" isTappable renderCard={renderCard} />;
+  return (
+    <View>
+      {rejection && rejectionReason ? (
+        <RejectionReason key={rejection.tapCount} text={rejectionReason} />
+      ) : (
+        <Nameplate
+          text={`${label} · to play`}
+          tint={{ foreground: colors.onActive, background: colors.active }}
+        />
+      )}
+      <CardRows cards={hand} scale={scale} isTappable renderCard={renderCard} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

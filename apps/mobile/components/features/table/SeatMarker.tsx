@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing, textVariants } from "@/theme/tokens";
+import { isSideEdge, type TableEdge } from "./Compass";
 
 export const SEAT_MARKER_SIZE = 40;
 
@@ -11,6 +12,7 @@ const CARD_BACK_STEPS = [-1, 1, 0];
 
 interface SeatMarkerProps {
   readonly seat: Seat;
+  readonly edge: TableEdge;
   readonly caption?: string;
   readonly isActive?: boolean;
   /** Draws face-down cards behind the marker. */
@@ -19,6 +21,7 @@ interface SeatMarkerProps {
 
 export function SeatMarker({
   seat,
+  edge,
   caption,
   isActive = false,
   hasCardBacks = false,
@@ -31,7 +34,7 @@ export function SeatMarker({
     .filter(Boolean)
     .join(", ");
   return (
-    <View accessible role="img" aria-label={spokenLabel} style={styles.marker}>
+    <View accessible role="group" aria-label={spokenLabel} style={styles.marker}>
       {hasCardBacks &&
         CARD_BACK_STEPS.map((step) => (
           <View
@@ -58,7 +61,12 @@ export function SeatMarker({
         </AppText>
       </View>
       {caption !== undefined && (
-        <AppText variant="detail" isSecondary maxFontSizeMultiplier={maxFontScale.grid}>
+        <AppText
+          variant="detail"
+          isSecondary
+          maxFontSizeMultiplier={maxFontScale.grid}
+          style={isSideEdge(edge) && styles.sideCaption}
+        >
           {caption}
         </AppText>
       )}
@@ -68,6 +76,8 @@ export function SeatMarker({
 
 const styles = StyleSheet.create({
   marker: { alignItems: "center", gap: spacing.xs / 2 },
+  // Keeps the marker level with the opposite one, which may have no caption.
+  sideCaption: { marginBottom: -textVariants.detail.lineHeight - spacing.xs / 2 },
   circle: {
     width: SEAT_MARKER_SIZE,
     height: SEAT_MARKER_SIZE,

@@ -4,9 +4,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { toSpokenText } from "@/text/spokenText";
-import { spacing } from "@/theme/tokens";
+import { maxFontScale, spacing } from "@/theme/tokens";
 import { CARD_GAP } from "./CardRows";
-import { Compass } from "./Compass";
+import { Compass, type TableEdge } from "./Compass";
 import { PlayingCard } from "./PlayingCard";
 import { SeatMarker } from "./SeatMarker";
 import { type CardScale, useTableMetrics } from "./tableMetrics";
@@ -22,19 +22,19 @@ export function SuitLayoutView({
   const { suit, holdings } = suitLayout;
   const size = useTableMetrics().cardSizes[holdings.E || holdings.W ? "small" : scale];
 
-  function renderSeat(seat: Seat): ReactNode {
+  function renderSeat(seat: Seat, edge: TableEdge): ReactNode {
     const ranks = holdings[seat];
-    if (ranks === undefined) return <SeatMarker seat={seat} />;
+    if (ranks === undefined) return <SeatMarker seat={seat} edge={edge} />;
     const cards = parseHolding(suit, ranks);
     const spokenCards = toSpokenText(cards.map(formatCard).join(", ")) || "none";
     return (
       <View
         accessible
-        role="img"
+        role="group"
         aria-label={`${SEAT_NAMES[seat]}: ${spokenCards}`}
         style={styles.seat}
       >
-        <AppText variant="label" isSecondary>
+        <AppText variant="label" isSecondary maxFontSizeMultiplier={maxFontScale.grid}>
           {SEAT_NAMES[seat]}
         </AppText>
         <View style={styles.cards}>

@@ -1,12 +1,4 @@
-import {
-  type Card,
-  describeCard,
-  findPlayedCard,
-  rotateSeat,
-  SEAT_NAMES,
-  type Seat,
-  type Trick,
-} from "@tenace/bridge-engine";
+import { type Card, findPlayedCard, type Seat, type Trick } from "@tenace/bridge-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Entrance } from "@/components/ui/Entrance";
@@ -14,6 +6,7 @@ import { useColors } from "@/theme/AppThemeProvider";
 import { radius, spacing } from "@/theme/tokens";
 import { getEdgeSeat, TABLE_EDGES, type TableEdge } from "./Compass";
 import { PlayingCard } from "./PlayingCard";
+import { describeTrick } from "./spokenTable";
 import { type CardScale, useTableMetrics } from "./tableMetrics";
 
 export type CardOutlines = Readonly<Partial<Record<Card, string>>>;
@@ -35,14 +28,6 @@ const DIRECTIONS: Record<TableEdge, { x: number; y: number }> = {
   right: { x: 1, y: 0 },
 };
 const GAP = spacing.xs;
-
-function describeTrick({ leader, cards }: Trick): string {
-  const plays = cards.map(
-    (card, index) =>
-      `${SEAT_NAMES[rotateSeat(leader, index)]} ${index === 0 ? "led" : "played"} the ${describeCard(card)}`,
-  );
-  return `This trick: ${plays.join(". ") || `${SEAT_NAMES[leader]} to lead`}`;
-}
 
 /** One trick, with each card in front of the seat that played it. */
 export function TrickView({
@@ -84,7 +69,7 @@ export function TrickView({
   return (
     <View
       accessible
-      role="img"
+      role="group"
       aria-label={describeTrick(trick)}
       style={{ width: 3 * size.width + 2 * GAP, height: 2 * size.height + GAP }}
     >

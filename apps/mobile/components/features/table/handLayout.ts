@@ -2,7 +2,7 @@ import { type Card, getSuit } from "@tenace/bridge-engine";
 
 export const SUIT_GAP = 4;
 
-const MAX_SINGLE_ROW_CARD_COUNT = 6;
+export const MAX_SINGLE_ROW_CARD_COUNT = 6;
 /** A longer run of one suit is unreadable in one row. */
 const MAX_UNBROKEN_CARD_COUNT = 10;
 

@@ -24,9 +24,9 @@ const REGULAR_CARD_SIZES = {
   large: { width: 56, height: 74 },
 };
 const WIDE_CARD_SIZES = {
-  small: { width: 50, height: 70 },
-  medium: { width: 60, height: 80 },
-  large: { width: 72, height: 98 },
+  small: { width: 60, height: 84 },
+  medium: { width: 70, height: 94 },
+  large: { width: 80, height: 110 },
 };
 
 export function useTableMetrics(): TableMetrics {

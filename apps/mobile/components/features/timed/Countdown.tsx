@@ -2,6 +2,7 @@ import { TIMED_DURATION_MS } from "@tenace/learning-engine";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { AppText } from "@/components/ui/AppText";
 import { Ring } from "@/components/ui/Ring";
+import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useServices } from "@/services/services";
 import { formatCount } from "@/text/format";
 import { textVariants } from "@/theme/tokens";
@@ -32,11 +33,14 @@ export function Countdown({ deadlineMs, onExpire }: CountdownProps): ReactNode {
     return () => clearInterval(intervalId);
   }, []);
 
+  const isEnding = remainingSeconds <= WARNING_SECONDS;
+  useAnnouncement(isEnding ? `${WARNING_SECONDS} seconds left` : null);
+
   return (
     <Ring
       label={`${formatCount(remainingSeconds, "second")} left`}
       size={isShort ? 52 : 80}
-      tint={remainingSeconds <= WARNING_SECONDS ? "red" : "orange"}
+      tint={isEnding ? "red" : "orange"}
       fraction={(remainingSeconds * SECOND_MS) / TIMED_DURATION_MS}
       initialFraction={1}
       durationMs={SECOND_MS}

@@ -1,5 +1,6 @@
 import { type DrillResults, getAccuracy } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
+import { PLUS_FEATURES } from "@/components/features/paywall/plusFeatures";
 import { ButtonPair } from "@/components/ui/ButtonPair";
 import { FigureTiles } from "@/components/ui/FigureTiles";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
@@ -26,7 +27,7 @@ export function TimedResults({
   ];
   return (
     <Summary
-      title="Timed challenge"
+      title={PLUS_FEATURES.timed.title}
       results={results}
       headline="Run finished"
       achievement={score > previousBestScore ? "New best" : undefined}

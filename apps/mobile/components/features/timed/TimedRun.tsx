@@ -1,6 +1,7 @@
 import { recordTimedRun, shuffleTimedItems, TIMED_DURATION_MS } from "@tenace/learning-engine";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { PLUS_FEATURES } from "@/components/features/paywall/plusFeatures";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { AppText } from "@/components/ui/AppText";
@@ -16,7 +17,7 @@ import { TimedResults } from "./TimedResults";
 
 function ScoreFigure({ label, score }: { label: string; score: number }): ReactNode {
   return (
-    <View accessible role="img" aria-label={`${label}: ${score}`} style={styles.figure}>
+    <View accessible role="group" aria-label={`${label}: ${score}`} style={styles.figure}>
       <AppText variant="title" maxFontSizeMultiplier={maxFontScale.fixed}>
         {score}
       </AppText>
@@ -64,7 +65,7 @@ export function TimedRun({ onPlayAgain }: { onPlayAgain: () => void }): ReactNod
     );
   return (
     <Screen>
-      <ScreenHeader title="Timed challenge" onClose={finishEarly} />
+      <ScreenHeader title={PLUS_FEATURES.timed.title} onClose={finishEarly} />
       <View style={styles.scoreboard}>
         <ScoreFigure label="Score" score={drill.tally.correctCount} />
         <Countdown deadlineMs={deadlineMs} onExpire={finishEarly} />

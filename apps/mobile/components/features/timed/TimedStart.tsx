@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { PLUS_FEATURES } from "@/components/features/paywall/plusFeatures";
 import { Message } from "@/components/layout/Message";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -9,11 +10,13 @@ import { Panel } from "@/components/ui/Panel";
 import { Row } from "@/components/ui/Row";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
+import { useBackSwipe } from "@/navigation/useBackSwipe";
 import { useProgress } from "@/progress/useProgress";
 import { formatMonthAndDay, formatPercent } from "@/text/format";
 import { spacing } from "@/theme/tokens";
 
 export function TimedStart({ onStart }: { onStart: () => void }): ReactNode {
+  useBackSwipe();
   const { goBack } = useAppNavigation();
   const { timedBest } = useProgress();
   const dial = (
@@ -21,7 +24,7 @@ export function TimedStart({ onStart }: { onStart: () => void }): ReactNode {
   );
   return (
     <Screen>
-      <ScreenHeader title="Timed challenge" onBack={goBack} />
+      <ScreenHeader title={PLUS_FEATURES.timed.title} onBack={goBack} />
       <ScreenBody>
         <Message
           picture={dial}

@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import type { Tint } from "@/theme/palettes";
+import { maxFontScale, radius, spacing } from "@/theme/tokens";
+
+/** The label above a hand of cards. */
+export function Nameplate({ text, tint }: { text: string; tint: Tint }): ReactNode {
+  return (
+    <View style={[styles.nameplate, { backgroundColor: tint.background }]}>
+      <AppText
+        variant="detailBold"
+        maxFontSizeMultiplier={maxFontScale.grid}
+        color={tint.foreground}
+        isCentered
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  nameplate: {
+    alignSelf: "center",
+    marginBottom: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs / 2,
+    borderRadius: radius.chip,
+  },
+});
