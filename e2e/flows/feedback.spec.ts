@@ -22,7 +22,7 @@ test.describe("the replay", () => {
   test.beforeEach(async ({ app, page }) => {
     await page.goto(getItemUrl(item));
     await app.answerItem(item, { isCorrect: false });
-    await app.tapControl("Replay");
+    await app.tapControl("Solution");
     await app.expectText("Pause");
   });
 

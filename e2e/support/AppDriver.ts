@@ -100,6 +100,8 @@ export class AppDriver {
   async setDisplay(profile: DisplayProfile): Promise<void> {
     await emulateDisplay(this.page, this.session, profile);
     await this.waitForRender();
+    // A layout that the change mounts is measured one frame later.
+    await this.waitForRender();
   }
 
   /** Waits for pending renders, and skips to the end of each finite CSS animation. */

@@ -166,17 +166,17 @@ describe("the replay after a wrong card", () => {
   });
 
   test("plays from the right card to the end of the solution", async () => {
-    await tapControl("Replay");
+    await tapControl("Solution");
     expectLatestTrickCard(answer);
 
     await advanceReplay(solutionCards.length);
     expectLatestTrickCard(getElement(solutionCards, solutionCards.length - 1));
     expect(getControl("Next card")).toBeDisabled();
-    expect(getControl("Replay")).toBeEnabled();
+    expect(getControl("Solution")).toBeEnabled();
   });
 
   test("pauses and resumes", async () => {
-    await tapControl("Replay");
+    await tapControl("Solution");
 
     await tapControl("Pause");
     await advanceReplay(2);

@@ -2,7 +2,7 @@ import { findGlossaryEntry, listLinkedTermIds, removeInlineMarkup } from "@tenac
 import { CATALOG_ITEMS, getElement } from "@tenace/content/test/catalogItems";
 import { chooseAnswer } from "@tenace/dev/sampleProgress";
 import { createHandItem } from "@tenace/learning-engine";
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import {
   FIRST_DECK,
   FIRST_DECK_PATH,
@@ -37,6 +37,16 @@ describe("feedback", () => {
     await tapWrongAnswer(item);
 
     expect(screen.getByText(removeInlineMarkup(reason))).toBeOnTheScreen();
+  });
+
+  test("follows a tap on a card that is also an option", async () => {
+    await renderApp({ url: FIRST_QUIZ_PATH });
+
+    const cards = within(screen.getByLabelText(/, ace of spades,/));
+
+    await tapElement(cards.getByText("A", { includeHiddenElements: true }));
+
+    expect(screen.getByText("You chose ♠A")).toBeOnTheScreen();
   });
 
   test("closes to show the table, and reopens", async () => {

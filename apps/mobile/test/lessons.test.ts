@@ -260,3 +260,20 @@ describe("a finished quiz", () => {
     ).toBeOnTheScreen();
   });
 });
+
+describe("a first score of 4 out of 10", () => {
+  beforeEach(async () => {
+    await renderApp({ url: FIRST_QUIZ_PATH });
+    await answerItems(FIRST_QUIZ_ITEMS, { missCount: 6 });
+  });
+
+  test("is not celebrated as a record", () => {
+    expect(screen.queryByText("New best score")).not.toBeOnTheScreen();
+  });
+
+  test("offers the quiz again", async () => {
+    await tapControl("Try again");
+
+    expect(screen.getByText("1 of 10")).toBeOnTheScreen();
+  });
+});

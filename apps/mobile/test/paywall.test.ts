@@ -222,7 +222,7 @@ describe("a subscriber", () => {
   test("can change to the other subscription", async () => {
     await renderApp({ url: "/settings", plan: "monthly" });
     await tapControl("Change plan");
-    expect(getControl(/^Monthly.*Your current plan$/)).toBeDisabled();
+    expect(getControl(/^Monthly.*Current plan$/)).toBeDisabled();
 
     await tapControl("Subscribe");
 

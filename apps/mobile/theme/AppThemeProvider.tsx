@@ -27,7 +27,7 @@ export function AppThemeProvider({
   children,
 }: ThemeOptions & { children: ReactNode }): ReactNode {
   const { width, fontScale: systemFontScale } = useWindowDimensions();
-  const fontScale = systemFontScale * (width > layout.maxColumnWidth ? layout.wideTextScale : 1);
+  const fontScale = systemFontScale * (width > layout.maxColumnWidth ? layout.wideScale : 1);
   const theme = useMemo(
     () => ({ colors: isDark ? DARK_PALETTE : LIGHT_PALETTE, isDark, hasFourColorSuits, fontScale }),
     [isDark, hasFourColorSuits, fontScale],

@@ -11,7 +11,7 @@ const SHARED_COLORS = {
   cardEdge: "#cfcbc5",
   cardBack: "#1d5f92",
   cardShadow: "#00000040",
-  cardOutline: { legal: "#3d9be0", correct: "#6fb52c", incorrect: "#f0503a" },
+  cardOutline: { legal: "#3d9be0", correct: "#6fb52c", incorrect: "#f0503a", winner: "#e0a010" },
   cardInk: { black: "#141414", red: "#c40f2e", orange: "#a84a00", green: "#14702f" },
   dimmedCardInk: { black: "#141414", red: "#850a1e", orange: "#692e00", green: "#0b4a1e" },
   pointBadge: "#f0c674",

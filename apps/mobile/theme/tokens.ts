@@ -8,10 +8,11 @@ export const layout = {
   buttonHeight: 52,
   /** Wider windows show a centered column. */
   maxColumnWidth: 640,
-  /** Text is this much larger in the column. */
-  wideTextScale: 1.3,
+  /** Text and pictures are this much larger in the column. */
+  wideScale: 1.3,
   /** Narrower or shorter safe areas get tighter layouts. */
   narrowWidth: 360,
+  tallHeight: 740,
   shortHeight: 700,
   veryShortHeight: 600,
 } as const;

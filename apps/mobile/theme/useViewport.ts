@@ -6,10 +6,13 @@ export interface Viewport {
   readonly columnWidth: number;
   readonly safeHeight: number;
   readonly isNarrow: boolean;
+  readonly isTall: boolean;
   readonly isShort: boolean;
   readonly isVeryShort: boolean;
   /** Whether the window is wider than the content column. */
   readonly isWide: boolean;
+  /** The factor for icons, rings and other pictures. */
+  readonly pictureScale: number;
   readonly hasLargeText: boolean;
 }
 
@@ -17,13 +20,16 @@ export function useViewport(): Viewport {
   const { width, height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const safeHeight = height - top - bottom;
+  const isWide = width > layout.maxColumnWidth;
   return {
     columnWidth: Math.min(width, layout.maxColumnWidth),
     safeHeight,
     isNarrow: width < layout.narrowWidth,
+    isTall: safeHeight >= layout.tallHeight,
     isShort: safeHeight < layout.shortHeight,
     isVeryShort: safeHeight < layout.veryShortHeight,
-    isWide: width > layout.maxColumnWidth,
+    isWide,
+    pictureScale: isWide ? layout.wideScale : 1,
     hasLargeText: fontScale > maxFontScale.grid,
   };
 }

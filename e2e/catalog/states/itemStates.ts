@@ -128,7 +128,7 @@ export const ITEM_STATES: readonly ScreenState[] = [
   {
     name: "play-replay",
     url: getItemUrl(PLAY_ITEM),
-    steps: [answerIncorrectly(PLAY_ITEM), "Replay"],
+    steps: [answerIncorrectly(PLAY_ITEM), "View table", "Solution"],
     expectedText: "Pause",
   },
 ];

@@ -43,6 +43,13 @@ export const MODE_STATES: readonly ScreenState[] = [
     expectedText: "8 of 10 correct",
   },
 
+  {
+    name: "home-daily-done",
+    url: "/daily",
+    steps: [answerItems(FIRST_DAILY_ITEMS, { missCount: 2 }), "Done"],
+    expectedText: /^Done for today/,
+  },
+
   { name: "endless-question", url: ENDLESS_URL, expectedText: "0 right" },
   {
     name: "endless-no-weak-spots",
@@ -82,7 +89,7 @@ export const MODE_STATES: readonly ScreenState[] = [
   {
     name: "review-due",
     url: "/review?scenario=subscriber,returning",
-    expectedText: /^\d+ items due$/,
+    expectedText: /^\d+ items\sdue$/,
   },
   { name: "review-200-due", url: BACKLOG_URL, expectedText: "200 items due" },
   { name: "review-question", url: BACKLOG_URL, steps: ["Start"], expectedText: /^1 of \d+$/ },

@@ -78,7 +78,7 @@ export const PAYWALL_STATES: readonly ScreenState[] = [
   {
     name: "paywall-change-plan",
     url: "/paywall?scenario=subscriber",
-    expectedText: "Your current plan",
+    expectedText: "Current plan",
   },
   {
     name: "paywall-lifetime-while-subscribed",

@@ -62,6 +62,6 @@ export const TAB_STATES: readonly ScreenState[] = [
     name: "reference-scoring",
     url: "/reference",
     steps: ["Scoring"],
-    expectedText: "Making a contract",
+    expectedText: "Making a contract, per trick",
   },
 ];

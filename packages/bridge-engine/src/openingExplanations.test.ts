@@ -34,7 +34,7 @@ test.each(OPENING_CALLS)("the explanation of %s names the HCP, the shape and the
 
 test.each([
   ["S:AKJ52 H:K4 D:873 C:962", "Pass", /pass.*12/],
-  ["S:KQ7 H:AJ2 D:KQ83 C:954", "1NT", /15 to 17, balanced/],
+  ["S:KQ7 H:AJ2 D:KQ83 C:954", "1NT", /balanced 15 to 17/],
   ["S:4 H:AKJ952 D:KQ3 C:962", "1H", /six-card major, 1♥/],
   ["S:J8752 H:AKQ94 D:K3 C:6", "1S", /higher.*majors, 1♠/],
   ["S:AKQ52 H:KJ9742 D:3 C:6", "1H", /longer.*majors, 1♥/],

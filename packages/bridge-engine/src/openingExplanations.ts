@@ -23,7 +23,7 @@ function describeRule({ lengths }: HandMetrics, { call, ruleId }: OpeningBid): s
     case "too-few-points":
       return "pass: it takes 12 to open";
     case "balanced-notrump":
-      return "open 1NT: 15 to 17, balanced, no five-card major";
+      return "open 1NT, which shows a balanced 15 to 17 with no five-card major";
     case "five-card-major":
       return `open your ${describeCount(Math.max(lengths.S, lengths.H))}-card major, ${bid}`;
     case "two-long-majors":
@@ -85,8 +85,7 @@ function explainWrongCall(
   chosenCall: OpeningCall,
   correctCall: OpeningCall,
 ): string {
-  if (chosenCall === "Pass")
-    return "This hand is too strong to pass: 12 points are enough to open.";
+  if (chosenCall === "Pass") return "Any hand with 12 or more points is too strong to pass.";
   if (chosenCall === "1NT") return explainWrongNotrump(metrics);
   return explainWrongSuit(metrics, chosenCall, correctCall);
 }

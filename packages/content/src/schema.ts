@@ -43,6 +43,8 @@ const diagramSchema = z.strictObject({
 const suitLayoutSchema = z.strictObject({
   suit: suitSchema,
   holdings: z.partialRecord(seatSchema, holdingSchema),
+  /** Seats whose entry in `holdings` is only the cards that they have played. */
+  playedSeats: z.array(seatSchema).optional(),
 });
 
 const boardScoresSchema = z.strictObject({

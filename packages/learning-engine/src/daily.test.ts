@@ -11,7 +11,7 @@ import {
   TODAY,
   YESTERDAY,
 } from "../test/builders";
-import { buildDailySession, type DailySession } from "./daily";
+import { buildDailySession, type DailySession, isDailyPracticeDone } from "./daily";
 import { completeLesson } from "./lessons";
 import { EMPTY_PROGRESS, type Progress } from "./progress";
 
@@ -124,3 +124,18 @@ describe("with misses only in Plus content", () => {
     expect(buildPlusSession(progress).itemKeys.slice(0, 3)).toEqual(plusKeys);
   });
 });
+
+test.each([
+  { attemptDay: TODAY, mode: "daily", lastDay: TODAY, expected: true },
+  { attemptDay: TODAY, mode: "daily", lastDay: YESTERDAY, expected: false },
+  { attemptDay: TODAY, mode: "lesson", lastDay: TODAY, expected: false },
+  { attemptDay: YESTERDAY, mode: "daily", lastDay: TODAY, expected: false },
+] as const)(
+  "a $mode answer on $attemptDay with a streak to $lastDay makes the practice done: $expected",
+  ({ attemptDay, mode, lastDay, expected }) => {
+    const progress = recordAttempts([createMiss(FREE_ITEM_ID, attemptDay, { mode })]);
+    const streak = { current: 1, longest: 1, lastDay };
+
+    expect(isDailyPracticeDone({ ...progress, streak }, TODAY)).toBe(expected);
+  },
+);

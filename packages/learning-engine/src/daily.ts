@@ -7,7 +7,7 @@ import {
   ROOMS,
   type RoomId,
 } from "@tenace/content";
-import type { Day } from "./calendar";
+import { type Day, getLocalDay } from "./calendar";
 import type { Progress } from "./progress";
 import { compareTimestamps } from "./records";
 import { getReviewQueue } from "./reviewQueue";
@@ -89,4 +89,10 @@ export function buildDailySession(progress: Progress, today: Day, hasPlus: boole
     dueCount: dueKeys.length,
     unseenCount: unseenKeys.length,
   };
+}
+
+/** Whether the learner has answered Daily items on `today`, and the day counts for the streak. */
+export function isDailyPracticeDone({ attempts, streak }: Progress, today: Day): boolean {
+  const attempt = attempts.findLast(({ mode }) => mode === "daily");
+  return streak.lastDay === today && attempt !== undefined && getLocalDay(attempt.at) === today;
 }

@@ -3,7 +3,9 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { type IconAppearance, TintedIcon } from "@/components/ui/TintedIcon";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
+import { joinFinalWords } from "@/text/lineBreaks";
 import { spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { Screen, ScreenBody, ScreenFooter } from "./Screen";
 
 interface MessageText {
@@ -11,20 +13,24 @@ interface MessageText {
   readonly detail: string;
 }
 
+/** The characters that fit on a line of the narrowest phone, without large text. */
+const MIN_LINE_LENGTH = 15;
+
 /** A centered picture and explanation, for an empty, finished or failed state. */
 export function Message({
   picture,
   title,
   detail,
 }: MessageText & { picture: ReactNode }): ReactNode {
+  const lineLength = useViewport().hasLargeText ? 0 : MIN_LINE_LENGTH;
   return (
     <View style={styles.message}>
       <View style={styles.picture}>{picture}</View>
       <AppText role="heading" variant="heading" isCentered>
-        {title}
+        {joinFinalWords(title, lineLength)}
       </AppText>
       <AppText isSecondary isCentered>
-        {detail}
+        {joinFinalWords(detail, lineLength)}
       </AppText>
     </View>
   );
@@ -41,7 +47,7 @@ export function MessageScreen({
   useAnnouncement(`${title}. ${detail}`);
   return (
     <Screen>
-      <ScreenBody>
+      <ScreenBody isCentered>
         <Message
           picture={<TintedIcon icon={icon} tint={tint} size={80} />}
           title={title}
@@ -55,9 +61,7 @@ export function MessageScreen({
 
 const styles = StyleSheet.create({
   message: {
-    flexGrow: 1,
     alignItems: "center",
-    justifyContent: "center",
     gap: spacing.sm,
     padding: spacing.lg,
   },

@@ -16,6 +16,8 @@ interface ScreenProps {
 interface ScreenBodyProps {
   /** Set when no footer or tab bar lies between the content and the home indicator. */
   readonly reachesBottomEdge?: boolean;
+  /** Centers content that is shorter than the screen. */
+  readonly isCentered?: boolean;
   readonly gap?: number;
   readonly children: ReactNode;
 }
@@ -50,24 +52,33 @@ export function Screen({ backdrop, children }: ScreenProps): ReactNode {
 
 export function ScreenBody({
   reachesBottomEdge = false,
+  isCentered = false,
   gap = spacing.lg,
   children,
 }: ScreenBodyProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = spacing.lg + (reachesBottomEdge ? bottom : 0);
   return (
-    <ScrollView contentContainerStyle={[styles.body, { gap, paddingBottom }]}>
+    <ScrollView
+      contentContainerStyle={[styles.body, isCentered && styles.centered, { gap, paddingBottom }]}
+    >
       {children}
     </ScrollView>
   );
 }
 
-export function ScreenFooter({ children }: { children: ReactNode }): ReactNode {
+export function ScreenFooter({
+  hasFade = true,
+  children,
+}: {
+  hasFade?: boolean;
+  children: ReactNode;
+}): ReactNode {
   const { page } = useColors();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>
-      <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />
+      {hasFade && <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />}
       {children}
     </View>
   );
@@ -77,6 +88,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, overflow: "hidden" },
   column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: layout.maxColumnWidth },
   body: { flexGrow: 1, paddingHorizontal: layout.pageMargin, paddingTop: spacing.sm },
+  centered: { justifyContent: "center" },
   // Lies over the end padding of `ScreenBody`, so it fades only content that continues below.
   fade: {
     position: "absolute",

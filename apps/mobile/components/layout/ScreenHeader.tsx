@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { layout, maxFontScale, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 
 interface ScreenHeaderProps {
   readonly title: string;
@@ -21,10 +22,11 @@ export function ScreenHeader({
   status,
   children,
 }: ScreenHeaderProps): ReactNode {
+  const { hasLargeText } = useViewport();
   return (
     <View>
       <View style={styles.bar}>
-        <View style={styles.start}>
+        <View style={[styles.start, !hasLargeText && { width: SIDE_WIDTH }]}>
           {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
           {onClose && <IconButton icon="close" label="Close" onPress={onClose} />}
         </View>
@@ -37,7 +39,7 @@ export function ScreenHeader({
         >
           {title}
         </AppText>
-        <View style={styles.end}>
+        <View style={[styles.end, !hasLargeText && { minWidth: SIDE_WIDTH }]}>
           {status !== undefined && (
             <AppText variant="detail" isSecondary maxFontSizeMultiplier={maxFontScale.grid}>
               {status}
@@ -50,16 +52,18 @@ export function ScreenHeader({
   );
 }
 
-const SIDE_WIDTH = 72;
+/** Equal sides center the title. Large text needs the width instead. */
+const SIDE_WIDTH = 76;
+const MIN_SIDE_WIDTH = layout.minTouchSize + spacing.xs;
 
 const styles = StyleSheet.create({
   bar: { minHeight: layout.minTouchSize, flexDirection: "row", alignItems: "center" },
-  start: { width: SIDE_WIDTH, alignItems: "flex-start", paddingLeft: spacing.xs },
+  start: { minWidth: MIN_SIDE_WIDTH, alignItems: "flex-start", paddingLeft: spacing.xs },
   title: { flex: 1 },
   end: {
-    minWidth: SIDE_WIDTH,
+    minWidth: MIN_SIDE_WIDTH,
     alignItems: "flex-end",
-    paddingLeft: spacing.xs,
+    paddingLeft: spacing.sm,
     paddingRight: layout.pageMargin,
   },
   meter: { paddingHorizontal: layout.pageMargin, paddingVertical: spacing.xs },

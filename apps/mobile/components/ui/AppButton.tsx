@@ -38,6 +38,8 @@ export function AppButton({
 }: AppButtonProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = getButtonTint(emphasis, colors);
+  const { isVeryShort, pictureScale } = useViewport();
+  const minHeight = isVeryShort ? layout.minTouchSize : layout.buttonHeight * pictureScale;
   const borderColor = emphasis === "secondary" ? colors.strongBorder : background;
   return (
     <Touchable
@@ -47,8 +49,7 @@ export function AppButton({
       aria-busy={isBusy}
       style={[
         styles.button,
-        useViewport().isVeryShort && styles.short,
-        { backgroundColor: background, borderColor },
+        { minHeight, backgroundColor: background, borderColor },
         isDisabled && !isBusy && styles.disabled,
         style,
       ]}
@@ -70,7 +71,6 @@ export function AppButton({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: layout.buttonHeight,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
-  short: { minHeight: layout.minTouchSize },
+
   label: { flexShrink: 1 },
   disabled: { opacity: 0.4 },
 });

@@ -9,9 +9,13 @@ interface ButtonPairProps {
   readonly primary: AppButtonProps;
 }
 
-/** Two equally wide buttons. At large text sizes they take their natural widths, and wrap. */
+const MAX_HALF_WIDTH_LABEL_LENGTH = 12;
+
+/** Two equally wide buttons. With large text or a long label they take their natural widths, and wrap. */
 export function ButtonPair({ secondary, primary }: ButtonPairProps): ReactNode {
-  const buttonStyle = useViewport().hasLargeText ? styles.naturalWidth : styles.equalWidth;
+  const hasLongLabel = primary.label.length > MAX_HALF_WIDTH_LABEL_LENGTH;
+  const buttonStyle =
+    useViewport().hasLargeText || hasLongLabel ? styles.naturalWidth : styles.equalWidth;
   return (
     <View style={styles.row}>
       <AppButton emphasis="secondary" {...secondary} style={buttonStyle} />

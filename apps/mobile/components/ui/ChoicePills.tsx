@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
-import { layout, radius, spacing } from "@/theme/tokens";
+import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
@@ -62,6 +62,7 @@ export function ChoicePills<Value extends string>({
                 <AppText
                   variant={isSelected ? "detailBold" : "detail"}
                   color={isSelected ? colors.onPrimary : colors.secondaryText}
+                  maxFontSizeMultiplier={maxFontScale.grid}
                   isCentered
                 >
                   {labels[value]}

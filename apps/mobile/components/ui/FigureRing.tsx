@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { TintName } from "@/theme/palettes";
 import { textVariants } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { AppText } from "./AppText";
 import { Ring } from "./Ring";
 
@@ -14,12 +15,18 @@ interface FigureRingProps {
 
 /** A screen's main figure, in a ring that fills on mount. */
 export function FigureRing({ value, caption, ...ringProps }: FigureRingProps): ReactNode {
+  const { pictureScale, isVeryShort } = useViewport();
   return (
-    <Ring {...ringProps} size={156} initialFraction={0} durationMs={500}>
-      <AppText variant="display" fixedSize={textVariants.display.fontSize}>
+    <Ring
+      {...ringProps}
+      size={isVeryShort ? 124 : 156 * pictureScale}
+      initialFraction={0}
+      durationMs={500}
+    >
+      <AppText variant="display" fixedSize={textVariants.display.fontSize * pictureScale}>
         {value}
       </AppText>
-      <AppText isSecondary fixedSize={textVariants.row.fontSize}>
+      <AppText isSecondary fixedSize={textVariants.row.fontSize * pictureScale}>
         {caption}
       </AppText>
     </Ring>

@@ -14,6 +14,7 @@ interface HintedScrollViewProps {
   readonly contentStyle?: StyleProp<ViewStyle>;
   /** The background that overflowing content fades into, as six hexadecimal digits. */
   readonly fadeColor: string;
+  readonly hintLabel?: string;
   readonly children: ReactNode;
 }
 
@@ -27,6 +28,7 @@ export function HintedScrollView({
   style,
   contentStyle,
   fadeColor,
+  hintLabel = "More",
   children,
 }: HintedScrollViewProps): ReactNode {
   const { tints, strongBorder } = useColors();
@@ -68,10 +70,10 @@ export function HintedScrollView({
         <>
           <LinearGradient
             colors={[`${fadeColor}00`, fadeColor]}
-            locations={[0, 0.55]}
+            locations={[0, 0.45]}
             style={styles.fade}
           />
-          <Touchable label="More" onPress={scrollToNextPage} style={styles.target}>
+          <Touchable label={hintLabel} onPress={scrollToNextPage} style={styles.target}>
             <View
               style={[
                 styles.pill,
@@ -79,7 +81,7 @@ export function HintedScrollView({
               ]}
             >
               <AppText variant="detailBold" maxFontSizeMultiplier={maxFontScale.grid}>
-                More
+                {hintLabel}
               </AppText>
               <Icon name="arrow-down" size={spacing.lg} color={tints.neutral.foreground} />
             </View>
@@ -96,7 +98,8 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: 0,
     right: 0,
-    bottom: 0,
+    // Covers the last row of pixels at a fractional height.
+    bottom: -1,
     height: layout.minTouchSize,
     pointerEvents: "none",
   },

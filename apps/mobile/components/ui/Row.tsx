@@ -12,6 +12,9 @@ interface RowProps {
   readonly detail?: string;
   /** An icon, left out where large text needs the whole of a narrow screen. */
   readonly leading?: ReactNode;
+  /** Keeps `leading` at every size, because it shows a state. */
+  readonly isLeadingRequired?: boolean;
+  readonly isDense?: boolean;
   /** A chip or figure at the end of the row. At large text sizes it moves under the text. */
   readonly status?: ReactNode;
   readonly trailing?: ReactNode;
@@ -29,14 +32,16 @@ export function Row({
   titleColor,
   detail,
   leading,
+  isLeadingRequired = false,
+  isDense = false,
   status,
   trailing,
   children,
 }: RowProps): ReactNode {
   const { hasLargeText, isNarrow } = useViewport();
   return (
-    <View style={styles.row}>
-      {!(hasLargeText && isNarrow) && leading}
+    <View style={[styles.row, isDense && styles.dense]}>
+      {(isLeadingRequired || !(hasLargeText && isNarrow)) && leading}
       <View style={styles.text}>
         <AppText variant="rowTitle" color={titleColor}>
           {title}
@@ -82,6 +87,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  dense: { paddingVertical: spacing.xs },
   text: { flex: 1 },
   stackedStatus: { alignItems: "flex-start", marginTop: spacing.xs },
   extra: { marginTop: spacing.sm },

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useAppTheme } from "@/theme/AppThemeProvider";
 import { layout, maxFontScale, radius, spacing, textVariants } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 
@@ -13,12 +14,13 @@ interface SearchFieldProps {
 
 export function SearchField({ label, query, onChangeQuery }: SearchFieldProps): ReactNode {
   const { colors, isDark } = useAppTheme();
+  const { hasLargeText } = useViewport();
   return (
     <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <Icon name="search" size={20} />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? "Search" : label}
         placeholderTextColor={colors.secondaryText}
         value={query}
         onChangeText={onChangeQuery}

@@ -9,16 +9,19 @@ import { layout, motion, radius, spacing } from "@/theme/tokens";
 import { HintedScrollView } from "./HintedScrollView";
 
 interface SheetProps {
-  /** Drags the sheet, if it has `onSwipeDown`. */
+  /** Drags the sheet. */
   readonly header: ReactNode;
-  readonly onSwipeDown?: () => void;
+  readonly onSwipeDown: () => void;
+  /** Without it, an upward drag is left to any scroll view around the sheet. */
+
   readonly onSwipeUp?: () => void;
   readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;
 }
 
 const ENTRANCE_OFFSET = 240;
-const DRAG_START_DISTANCE = 8;
+/** Less than the distance at which a scroll view starts to scroll. */
+const DRAG_START_DISTANCE = 6;
 const SWIPE_DISTANCE = 48;
 const SHEET_SPRING = { ...motion.spring, overshootClamping: true };
 
@@ -36,23 +39,23 @@ export function Sheet({ header, onSwipeDown, onSwipeUp, style, children }: Sheet
   }, [offset]);
 
   const dragGesture = Gesture.Pan()
-    .enabled(onSwipeDown !== undefined)
+
     .runOnJS(true)
-    .activeOffsetY([-DRAG_START_DISTANCE, DRAG_START_DISTANCE])
+    .activeOffsetY(onSwipeUp ? [-DRAG_START_DISTANCE, DRAG_START_DISTANCE] : DRAG_START_DISTANCE)
     .onUpdate(({ translationY }) => {
       offset.value = Math.max(translationY, 0);
     })
     .onEnd(({ translationY }, isCompleted) => {
       offset.value = withSpring(0, SHEET_SPRING);
       if (!isCompleted) return;
-      if (translationY > SWIPE_DISTANCE) onSwipeDown?.();
+      if (translationY > SWIPE_DISTANCE) onSwipeDown();
       if (translationY < -SWIPE_DISTANCE) onSwipeUp?.();
     });
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
 
   return (
     <Animated.View style={[styles.sheet, useSurfaceColors(), style, animatedStyle]}>
-      <GestureDetector gesture={dragGesture}>
+      <GestureDetector gesture={dragGesture} touchAction={onSwipeUp ? "none" : "pan-down"}>
         <View collapsable={false} style={styles.header}>
           <View style={[styles.handle, { backgroundColor: colors.strongBorder }]} />
           {header}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
+import { useViewport } from "@/theme/useViewport";
 import { Icon, type IconName } from "./Icon";
 
 export interface IconAppearance {
@@ -14,8 +15,14 @@ interface TintedIconProps extends IconAppearance {
   readonly isRound?: boolean;
 }
 
-export function TintedIcon({ icon, tint, size = 40, isRound = false }: TintedIconProps): ReactNode {
+export function TintedIcon({
+  icon,
+  tint,
+  size: phoneSize = 40,
+  isRound = false,
+}: TintedIconProps): ReactNode {
   const { foreground, background } = useColors().tints[tint];
+  const size = Math.round(phoneSize * useViewport().pictureScale);
   const borderRadius = size / (isRound ? 2 : 4);
   return (
     <View

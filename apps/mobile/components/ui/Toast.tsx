@@ -1,8 +1,9 @@
 import { createContext, type ReactNode, useEffect, useReducer } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRequiredContext } from "@/services/useRequiredContext";
-import { layout } from "@/theme/tokens";
+import { useColors } from "@/theme/AppThemeProvider";
+import { layout, radius, spacing } from "@/theme/tokens";
 import { Entrance } from "./Entrance";
 import { Notice, type NoticeContent } from "./Notice";
 
@@ -22,7 +23,7 @@ export function useToast(): SetToast {
   return useRequiredContext(ToastContext, "ToastContext");
 }
 
-/** Hosts one short-lived notice under the screen header. It never blocks a tap. */
+/** Hosts one short-lived notice over the screen header. It never blocks a tap. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   // Each toast gets a new id, so that a repeated message is animated and announced again.
   const [{ toast, toastId }, setToast] = useReducer(
@@ -32,6 +33,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     }),
     { toast: null, toastId: 0 },
   );
+  const colors = useColors();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -44,12 +46,18 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <Entrance
-          key={toastId}
-          offsetY={-16}
-          style={[styles.toast, { top: insets.top + layout.minTouchSize }]}
-        >
-          <Notice {...toast} />
+        <Entrance key={toastId} offsetY={-16} style={[styles.toast, { top: insets.top }]}>
+          <View
+            style={[
+              styles.outline,
+              {
+                borderColor: colors.tints[toast.tint].foreground,
+                boxShadow: `0 4px 16px ${colors.cardShadow}`,
+              },
+            ]}
+          >
+            <Notice {...toast} />
+          </View>
         </Entrance>
       )}
     </ToastContext>
@@ -57,12 +65,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  outline: { borderWidth: 1, borderRadius: radius.button + 1 },
   toast: {
     position: "absolute",
     alignSelf: "center",
     width: "100%",
     maxWidth: layout.maxColumnWidth,
-    paddingHorizontal: layout.pageMargin / 2,
+    // Leaves the header's button in view.
+    paddingHorizontal: layout.minTouchSize + spacing.xs,
     pointerEvents: "none",
   },
 });

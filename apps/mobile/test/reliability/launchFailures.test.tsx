@@ -31,7 +31,7 @@ function renderWithDocuments(overrides?: Documents): Promise<TestApp> {
 
 async function confirmStartFresh(): Promise<void> {
   await tapControl("Start fresh");
-  await tapControl("Continue");
+  await tapControl("Yes, start fresh");
 }
 
 afterEach(restoreStorage);

@@ -8,7 +8,7 @@ import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { Panel } from "@/components/ui/Panel";
 import { useColors } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
-import { layout, spacing } from "@/theme/tokens";
+import { layout, maxFontScale, spacing } from "@/theme/tokens";
 import { LessonText } from "../glossary/LessonText";
 import { CardFan } from "../table/CardFan";
 import { IllustrationView } from "../table/IllustrationView";
@@ -36,7 +36,12 @@ export function CoachingCardView({ card }: { card: CoachingCard }): ReactNode {
           {card.captions && (
             <ChipGroup isCentered>
               {card.captions.map((caption, index) => (
-                <Chip key={caption} label={caption} tint={CAPTION_TINTS[index] ?? "neutral"} />
+                <Chip
+                  maxFontSizeMultiplier={maxFontScale.button}
+                  key={caption}
+                  label={caption}
+                  tint={CAPTION_TINTS[index] ?? "neutral"}
+                />
               ))}
             </ChipGroup>
           )}

@@ -56,7 +56,7 @@ export function CoachingDeck({ lesson, isRefresher }: CoachingDeckProps): ReactN
         <StepMeter stepCount={coachingCards.length} tints={Array(cardIndex + 1).fill("neutral")} />
       </ScreenHeader>
       <View style={styles.deck}>
-        {cardIndex < lastIndex && <Panel style={styles.nextCardEdge} />}
+        {cardIndex < lastIndex && <Panel style={styles.nextCard} />}
         <SwipeArea key={cardIndex} onSwipe={turnCard}>
           <Entrance offsetX={direction * CARD_ENTRANCE_OFFSET} style={styles.card}>
             {card && <CoachingCardView card={card} />}
@@ -85,11 +85,11 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
   },
   card: { flex: 1 },
-  nextCardEdge: {
+  nextCard: {
     position: "absolute",
     left: spacing.xxl,
     right: spacing.xxl,
+    top: spacing.xxl,
     bottom: spacing.xs,
-    height: 48,
   },
 });

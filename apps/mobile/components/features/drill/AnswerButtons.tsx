@@ -3,6 +3,7 @@ import type { BidItem, ChoiceItem } from "@tenace/content";
 import { formatAnswer } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { type DimensionValue, StyleSheet, View } from "react-native";
+import { isTallIllustration } from "@/components/features/table/illustrationShape";
 import { AppText } from "@/components/ui/AppText";
 import { TouchablePanel } from "@/components/ui/Panel";
 import { useAppTheme, useColors } from "@/theme/AppThemeProvider";
@@ -20,7 +21,7 @@ const CALL_TINTS: Record<string, TintName> = {
 };
 
 const CALL_COLUMN_COUNT = 3;
-const BUTTON_HEIGHTS = { short: 48, regular: 56, wide: 76 };
+const BUTTON_HEIGHT = 56;
 
 /** A generous width for one character of a label, at the default text size. */
 const CHARACTER_WIDTH = 11;
@@ -43,14 +44,15 @@ interface AnswerButtonsProps {
 
 export function AnswerButtons({ item, onAnswer }: AnswerButtonsProps): ReactNode {
   const colors = useColors();
-  const { isShort, isWide } = useViewport();
+  const { isTall, isShort, pictureScale } = useViewport();
   const answers: readonly string[] = item.kind === "bid" ? OPENING_CALLS : item.options;
   const fittingColumnCount = useAnswerColumnCount(answers);
   const columnCount = item.kind === "bid" ? CALL_COLUMN_COUNT : fittingColumnCount;
   // Leaves room for the gaps; `flexGrow` then fills the row.
   const flexBasis: DimensionValue = `${90 / columnCount}%`;
-  const tallHeight = BUTTON_HEIGHTS[isWide ? "wide" : "regular"];
-  const minHeight = isShort ? BUTTON_HEIGHTS.short : tallHeight;
+  const isDense = isShort || (!isTall && columnCount === 1 && isTallIllustration(item));
+  const minHeight = (isDense ? layout.minTouchSize : BUTTON_HEIGHT) * pictureScale;
+  const optionVariant = columnCount === 1 ? "button" : "subheading";
 
   return (
     <View style={styles.grid}>
@@ -71,7 +73,8 @@ export function AnswerButtons({ item, onAnswer }: AnswerButtonsProps): ReactNode
             ]}
           >
             <AppText
-              variant={columnCount === 1 ? "button" : "subheading"}
+              variant={item.kind === "bid" ? "heading" : optionVariant}
+              maxFontSizeMultiplier={item.kind === "bid" ? maxFontScale.grid : undefined}
               color={tint?.foreground}
               isCentered
             >
@@ -91,7 +94,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: layout.pageMargin,
   },
-  narrowButton: { paddingHorizontal: 0 },
+  narrowButton: { paddingHorizontal: 0, paddingVertical: spacing.xs / 2 },
   button: {
     flexGrow: 1,
     justifyContent: "center",

@@ -1,60 +1,62 @@
-import { type Card, formatCard, getSuit, sortCards } from "@tenace/bridge-engine";
-import type { Item } from "@tenace/content";
-import { formatAnswer } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { formatHoldings } from "@/text/holdings";
-import { useColors } from "@/theme/AppThemeProvider";
+import { useAppTheme, useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 
-const KEY_LABELS: Record<Item["kind"], string> = {
-  mc: "Correct answer",
-  bid: "Correct bid",
-  play: "Correct card",
-};
-
-/** Groups more than two cards by suit, as in "♠A K Q". */
-function formatAcceptedCards(cards: readonly Card[]): string {
-  if (cards.length <= 2) return cards.map(formatCard).join(" or ");
-  return formatHoldings(cards, [...new Set(cards.map(getSuit))]);
+export interface AnswerKeyRow {
+  readonly label: string;
+  readonly answer: string;
+  readonly isCorrect: boolean;
+  /** What the answer leads to, such as "9 tricks, made". */
+  readonly outcome?: string;
 }
 
-export function AnswerKey({ item }: { item: Item }): ReactNode {
+/** Aligns the answers of compared rows. */
+const LABEL_WIDTH = 54;
+
+/** The correct answer, and any answer that it is compared with. */
+export function AnswerKey({ rows }: { rows: readonly AnswerKeyRow[] }): ReactNode {
   const colors = useColors();
-  const { isVeryShort } = useViewport();
-  const acceptedCards =
-    item.kind === "play" ? sortCards([item.answer, ...item.alternativeAnswers]) : [];
+  const { isShort } = useViewport();
+  const labelScale = Math.min(useAppTheme().fontScale, maxFontScale.button);
+
+  function renderRow({ label, answer, isCorrect, outcome }: AnswerKeyRow): ReactNode {
+    const color = colors.tints[isCorrect ? "green" : "red"].foreground;
+    return (
+      <View key={label} accessible style={styles.row}>
+        <AppText
+          variant="row"
+          isSecondary
+          maxFontSizeMultiplier={maxFontScale.button}
+          style={outcome ? { minWidth: LABEL_WIDTH * labelScale } : !isShort && styles.growing}
+        >
+          {label}
+        </AppText>
+        <AppText variant="subheading" style={outcome ? styles.growing : { color }}>
+          {answer}
+        </AppText>
+        {outcome !== undefined && (
+          <AppText variant="row" color={color} maxFontSizeMultiplier={maxFontScale.button}>
+            {outcome}
+          </AppText>
+        )}
+      </View>
+    );
+  }
+
   return (
-    <View
-      accessible
-      style={[styles.answerKey, !isVeryShort && [styles.inset, { backgroundColor: colors.inset }]]}
-    >
-      <AppText variant="row" isSecondary maxFontSizeMultiplier={maxFontScale.button}>
-        {acceptedCards.length > 1 ? "Correct cards" : KEY_LABELS[item.kind]}
-      </AppText>
-      <AppText
-        variant="subheading"
-        color={item.kind === "play" ? undefined : colors.tints.green.foreground}
-      >
-        {item.kind === "play"
-          ? formatAcceptedCards(acceptedCards)
-          : formatAnswer(item, item.answer)}
-      </AppText>
+    <View style={!isShort && [styles.inset, { backgroundColor: colors.inset }]}>
+      {rows.map(renderRow)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  answerKey: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    columnGap: spacing.md,
-  },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  growing: { flexGrow: 1 },
   inset: {
-    justifyContent: "space-between",
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radius.button,

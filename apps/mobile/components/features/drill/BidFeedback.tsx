@@ -9,7 +9,6 @@ import {
 import type { BidItem } from "@tenace/content";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { FeltArea } from "@/components/features/table/FeltArea";
 import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
@@ -25,20 +24,20 @@ export function BidFeedback({
   item,
   ...feedbackProps
 }: FeedbackProps & { item: BidItem }): ReactNode {
-  const { isWide } = useViewport();
+  const { isShort, isWide, hasLargeText } = useViewport();
   const hand = parseHand(item.hand);
   const { points, lengths } = getHandMetrics(hand);
   const partnershipNote = getPartnershipNote(hand);
   const handView = (
-    <IllustrationView illustration={{ hand: item.hand }} isCompact={!isWide} showsPoints />
+    <View style={styles.hand}>
+      <IllustrationView illustration={{ hand: item.hand }} isCompact={!isWide} showsPoints />
+    </View>
   );
   return (
     <FeedbackLayout
       {...feedbackProps}
-      compactTable={
-        isWide ? <FeltArea>{handView}</FeltArea> : <View style={styles.hand}>{handView}</View>
-      }
-      fullTable={<BidQuestion item={item} showsPoints />}
+      compactTable={handView}
+      fullTable={isShort && hasLargeText ? handView : <BidQuestion item={item} showsPoints />}
     >
       <ChipGroup>
         <Chip tint="gold" label={`${points} HCP`} />

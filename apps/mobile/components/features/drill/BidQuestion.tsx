@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import type { TableEdge } from "@/components/features/table/Compass";
 import { FeltArea } from "@/components/features/table/FeltArea";
 import { AppText } from "@/components/ui/AppText";
-import { spacing } from "@/theme/tokens";
+import { maxFontScale, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { Compass } from "../table/Compass";
 import { HandView } from "../table/HandView";
@@ -48,6 +48,7 @@ export function BidQuestion({
       ]}
     >
       <AppText
+        maxFontSizeMultiplier={maxFontScale.grid}
         variant="label"
         isSecondary
         isCentered
@@ -82,9 +83,9 @@ export function BidQuestion({
 
 const styles = StyleSheet.create({
   spacer: { flexGrow: 1 },
-  hand: { paddingVertical: spacing.md },
+  hand: { paddingVertical: spacing.sm },
   question: { gap: spacing.xs },
   center: { width: "64%" },
-  belowRim: { marginTop: spacing.xxl + spacing.lg },
+  belowRim: { marginTop: spacing.xxl + spacing.xs },
   tallQuestion: { paddingVertical: spacing.lg },
 });

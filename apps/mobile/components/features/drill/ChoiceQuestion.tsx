@@ -1,3 +1,4 @@
+import { formatCard } from "@tenace/bridge-engine";
 import type { ChoiceItem } from "@tenace/content";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -24,7 +25,13 @@ export function PromptTable({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export function ChoiceQuestion({ item }: { item: ChoiceItem }): ReactNode {
+export function ChoiceQuestion({
+  item,
+  onAnswer,
+}: {
+  item: ChoiceItem;
+  onAnswer: (chosen: string) => void;
+}): ReactNode {
   const { safeHeight } = useViewport();
   const optionRowCount = item.options.length / useAnswerColumnCount(item.options);
   if (item.diagram)
@@ -45,6 +52,7 @@ export function ChoiceQuestion({ item }: { item: ChoiceItem }): ReactNode {
         </PromptTable>
       </>
     );
+  const areCardsOptions = item.cards?.every((card) => item.options.includes(formatCard(card)));
   const isCompact = optionRowCount > 2 && isTallIllustration(item);
   return (
     <>
@@ -54,7 +62,11 @@ export function ChoiceQuestion({ item }: { item: ChoiceItem }): ReactNode {
           isLarge={!isCompact && item.prompt.length <= MAX_LARGE_PROMPT_LENGTH}
         />
       </View>
-      <IllustrationTable illustration={item} isCompact={isCompact} />
+      <IllustrationTable
+        illustration={item}
+        isCompact={isCompact}
+        onPressCard={areCardsOptions ? (card) => onAnswer(formatCard(card)) : undefined}
+      />
     </>
   );
 }

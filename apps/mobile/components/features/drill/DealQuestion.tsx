@@ -41,7 +41,9 @@ function describeEarlierTrick(
   questionFrame: TableFrame,
 ): string {
   const winner = SEAT_NAMES[getTrickWinner(frame.trick, getTrumpSuit(diagram.contract))];
-  return `${winner} won trick ${frame.trickNumber}.\nGo to trick ${questionFrame.trickNumber} to answer.`;
+  const leader = SEAT_NAMES[frame.trick.leader];
+  const summary = leader === winner ? `${leader} led and won` : `${leader} led, and ${winner} won`;
+  return `${summary} trick ${frame.trickNumber}.\nGo to trick ${questionFrame.trickNumber} to answer.`;
 }
 
 /** A question about a deal in play. The learner can step back through its earlier tricks. */

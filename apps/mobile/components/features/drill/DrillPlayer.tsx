@@ -37,7 +37,7 @@ const ItemView = memo(function ItemView({
         />
       ) : (
         <View aria-hidden={answer !== null} collapsable={false} style={styles.player}>
-          <QuestionView item={drill.item} onAnswer={onAnswer} />
+          <QuestionView item={drill.item} isAnswered={answer !== null} onAnswer={onAnswer} />
         </View>
       )}
       {answer && hasBriefFeedback && <BriefFeedback answer={answer} onNext={onNext} />}

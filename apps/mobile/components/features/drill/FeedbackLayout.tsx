@@ -2,7 +2,6 @@ import type { DrillAnswer } from "@tenace/learning-engine";
 import { findCoachingLesson } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { LessonText } from "@/components/features/glossary/LessonText";
 import { hasIllustration } from "@/components/features/table/illustrationShape";
 import { AppButton, type AppButtonProps } from "@/components/ui/AppButton";
 import { ButtonPair } from "@/components/ui/ButtonPair";
@@ -14,9 +13,8 @@ import { useAndroidBack } from "@/navigation/useAndroidBack";
 import { useColors } from "@/theme/AppThemeProvider";
 import { spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
-import { AnswerKey } from "./AnswerKey";
 import { describeChoice } from "./answerText";
-import { ReviewNote } from "./ReviewNote";
+import { Explanation } from "./Explanation";
 import { Verdict } from "./Verdict";
 
 export interface FeedbackProps {
@@ -35,8 +33,7 @@ interface FeedbackLayoutProps extends FeedbackProps {
   readonly tableControls?: ReactNode;
   /** Replaces the "View table" button. Where space is short, it also collapses the sheet. */
   readonly tableAction?: AppButtonProps;
-  /** Defaults to the answer that the learner chose. */
-  readonly verdictDetail?: string;
+
   /** Shown after the explanation. */
   readonly children?: ReactNode;
 }
@@ -54,16 +51,17 @@ export function FeedbackLayout({
   fullTable,
   tableControls,
   tableAction,
-  verdictDetail = describeChoice(answer),
+
   children,
 }: FeedbackLayoutProps): ReactNode {
-  const { item, grade, reviewChange } = answer;
+  const { item, grade } = answer;
   const colors = useColors();
-  const { isShort, isNarrow, hasLargeText } = useViewport();
+  const { isShort, isVeryShort, isNarrow, hasLargeText } = useViewport();
   const [isExpanded, setIsExpanded] = useState(true);
   const toggleSheet = (): void => setIsExpanded(!isExpanded);
   useAndroidBack(isExpanded, toggleSheet);
   const hasLimitedHeight = isShort || hasLargeText;
+  const scrollsTable = isVeryShort || hasLargeText;
   // Large text on a short screen leaves room for the explanation or the table, not both.
   const fitsTable = !(isShort && hasLargeText);
   const fitsLessonInHeader = !hasLargeText && !(isNarrow && tableAction);
@@ -82,7 +80,7 @@ export function FeedbackLayout({
   );
   const header = (
     <View style={styles.header}>
-      <Verdict isCorrect={grade.isCorrect} detail={verdictDetail} />
+      <Verdict isCorrect={grade.isCorrect} detail={describeChoice(answer)} />
       {fitsLessonInHeader && lessonButton}
       {tableAction && (
         <IconButton
@@ -95,10 +93,7 @@ export function FeedbackLayout({
   );
   const explanation = (
     <>
-      {!grade.isCorrect && <AnswerKey item={item} />}
-      <LessonText markdown={grade.explanation} />
-      {children}
-      <ReviewNote change={reviewChange} />
+      <Explanation answer={answer}>{children}</Explanation>
       {!fitsLessonInHeader && lessonButton}
     </>
   );
@@ -109,14 +104,14 @@ export function FeedbackLayout({
       style={styles.fill}
       onAccessibilityEscape={isExpanded ? toggleSheet : undefined}
     >
-      {isExpanded && hasLimitedHeight ? (
+      {isExpanded && scrollsTable ? (
         <HintedScrollView
           style={styles.fill}
           contentStyle={styles.growing}
           fadeColor={colors.surface}
         >
           {fitsTable && <View style={styles.table}>{compactTable}</View>}
-          <Sheet header={header} style={!fitsTable && styles.growing}>
+          <Sheet header={header} onSwipeDown={toggleSheet} style={!fitsTable && styles.growing}>
             <SheetBody>{explanation}</SheetBody>
           </Sheet>
         </HintedScrollView>
@@ -133,7 +128,7 @@ export function FeedbackLayout({
               {fullTable}
             </HintedScrollView>
           )}
-          {tableControls}
+          {!(isExpanded && hasLimitedHeight) && tableControls}
           <Sheet
             header={header}
             onSwipeDown={() => setIsExpanded(false)}

@@ -9,14 +9,16 @@ import type { ReactNode } from "react";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { useToday } from "@/services/services";
 import { formatMonthAndDay } from "@/text/format";
+import { joinWords } from "@/text/lineBreaks";
 
 export function describeStage(stage: number): string {
   return `Stage ${stage} of ${REVIEW_INTERVAL_DAYS.length - 1}`;
 }
 
 function describeSchedule({ dueAt, stage }: ReviewEntry, today: Day): string {
-  const date = `${dueAt === addDays(today, 1) ? "tomorrow," : "on"} ${formatMonthAndDay(dueAt)}`;
-  return stage === 0 ? `Next review ${date}` : `${describeStage(stage)} · Next review ${date}`;
+  const date = joinWords(formatMonthAndDay(dueAt));
+  if (stage > 0) return `${describeStage(stage)} · Next review ${date}`;
+  return `Next review ${dueAt === addDays(today, 1) ? "tomorrow," : "on"} ${date}`;
 }
 
 /** Says when the item comes back, or that it has retired from review. */

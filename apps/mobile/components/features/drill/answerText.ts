@@ -17,9 +17,9 @@ export function describeMiss(answer: DrillAnswer): string {
   return `${describeChoice(answer)} · correct is ${quoteAnswer(answer.item, answer.item.answer)}`;
 }
 
-/** Returns a line that identifies `item` in a list: its hand if it asks for a call, else its prompt. */
+/** Identifies `item` in a list: an opening bid by its hand, any other by its prompt and any hand. */
 export function describeItem(item: Item): string {
-  const isBiddingItem =
-    item.kind === "bid" || (item.kind === "mc" && item.assertion?.type === "bidPromise");
-  return isBiddingItem && item.hand ? formatHoldings(parseHand(item.hand)) : item.prompt;
+  if (item.kind === "play" || !item.hand) return item.prompt;
+  const holdings = formatHoldings(parseHand(item.hand));
+  return item.kind === "bid" ? holdings : `${item.prompt}\n${holdings}`;
 }

@@ -4,7 +4,7 @@ import {
   getAccuracy,
   listWeakRuleIds,
 } from "@tenace/learning-engine";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useDeferredValue, useState } from "react";
 import { PLUS_FEATURES } from "@/components/features/paywall/plusFeatures";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
@@ -19,6 +19,7 @@ import { useProgressStore } from "@/progress/useProgress";
 import { useServices } from "@/services/services";
 import { useSetting, useSettingsStore } from "@/settings/useSettings";
 import { formatNumber, formatPercent } from "@/text/format";
+import { layout, maxFontScale } from "@/theme/tokens";
 import { DrillPlayer } from "../drill/DrillPlayer";
 import { useDrill } from "../drill/useDrill";
 import { Summary } from "../results/Summary";
@@ -45,6 +46,8 @@ export function EndlessScreen(): ReactNode {
       dealHand(settingsStore.getState().endlessFilter, progressStore.getState().ruleTotals),
   });
   const { tally } = drill;
+  // The filters stay until the deferred feedback replaces the question, so the table moves once.
+  const showsFilters = [drill.phase, useDeferredValue(drill.phase)].includes("question");
 
   function selectFilter(endlessFilter: EndlessFilter): void {
     if (endlessFilter === settingsStore.getState().endlessFilter) return;
@@ -74,7 +77,7 @@ export function EndlessScreen(): ReactNode {
         onClose={goBack}
         status={`${formatNumber(tally.correctCount)} right`}
       />
-      {drill.phase === "question" && (
+      {showsFilters && (
         <ChoicePills
           groupLabel="Hands to deal"
           labels={FILTER_LABELS}
@@ -82,8 +85,14 @@ export function EndlessScreen(): ReactNode {
           onSelect={selectFilter}
         />
       )}
-      {drill.phase === "question" && lacksWeakSpots && (
-        <AppText variant="detail" isSecondary isCentered>
+      {showsFilters && lacksWeakSpots && (
+        <AppText
+          variant="detail"
+          isSecondary
+          isCentered
+          maxFontSizeMultiplier={maxFontScale.grid}
+          style={{ paddingHorizontal: layout.pageMargin }}
+        >
           No weak spots yet, so this is an even mix.
         </AppText>
       )}

@@ -3,11 +3,12 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Glow } from "@/components/ui/Glow";
+import { Icon } from "@/components/ui/Icon";
 import { TouchablePanel } from "@/components/ui/Panel";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { formatCount } from "@/text/format";
 import { useColors } from "@/theme/AppThemeProvider";
-import { layout, radius, spacing } from "@/theme/tokens";
+import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { CardFan } from "../table/CardFan";
 
@@ -28,11 +29,19 @@ function describeSession(
   return parts.filter(Boolean).join(" · ");
 }
 
-export function DailyCard({ session }: { session: DailySession }): ReactNode {
+export function DailyCard({
+  session,
+  isDone,
+}: {
+  session: DailySession;
+  isDone: boolean;
+}): ReactNode {
   const { hero, cardFace, cardInk } = useColors();
   const { openPath } = useAppNavigation();
-  const { columnWidth, isNarrow, hasLargeText } = useViewport();
-  const description = describeSession(session, !isNarrow);
+  const { columnWidth, pictureScale, isNarrow, hasLargeText } = useViewport();
+  const description = isDone
+    ? `Done for today · ${session.dueCount} due`
+    : describeSession(session, !isNarrow);
   return (
     <TouchablePanel
       label={`Start the Daily session, ${description}`}
@@ -44,19 +53,32 @@ export function DailyCard({ session }: { session: DailySession }): ReactNode {
         <AppText variant="heading" color={hero.text}>
           Daily session
         </AppText>
-        <AppText variant="detail" color={hero.secondaryText}>
-          {description}
-        </AppText>
-        <View style={[styles.start, { backgroundColor: cardFace }]}>
-          <AppText variant="button" color={cardInk.black}>
-            Start
+        <View style={styles.description}>
+          {isDone && <Icon name="checkmark-circle" size={18} color={hero.secondaryText} />}
+          <AppText variant="detail" color={hero.secondaryText} style={styles.shrinking}>
+            {description}
+          </AppText>
+        </View>
+        <View
+          style={[
+            styles.start,
+            { borderColor: cardFace },
+            !isDone && { backgroundColor: cardFace },
+          ]}
+        >
+          <AppText
+            variant="button"
+            color={isDone ? hero.text : cardInk.black}
+            maxFontSizeMultiplier={maxFontScale.button}
+          >
+            {isDone ? "Start another" : "Start"}
           </AppText>
         </View>
       </View>
       {!hasLargeText && (
         <CardFan
           cards={["SA", "HQ", "CJ"]}
-          cardWidth={Math.round(columnWidth * FAN_CARD_WIDTH_FRACTION)}
+          cardWidth={Math.round((columnWidth * FAN_CARD_WIDTH_FRACTION) / pictureScale)}
         />
       )}
     </TouchablePanel>
@@ -72,11 +94,17 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   text: { flex: 1, alignItems: "flex-start" },
+  description: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  shrinking: { flexShrink: 1 },
   start: {
     minHeight: layout.minTouchSize,
     justifyContent: "center",
     marginTop: spacing.md,
-    paddingHorizontal: spacing.xxl + spacing.sm,
+    minWidth: 124,
+    alignItems: "center",
+    borderWidth: 1,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radius.button,
   },
 });

@@ -1,5 +1,10 @@
 import { listRooms } from "@tenace/content";
-import { buildDailySession, getCurrentStreak, getReviewQueue } from "@tenace/learning-engine";
+import {
+  buildDailySession,
+  getCurrentStreak,
+  getReviewQueue,
+  isDailyPracticeDone,
+} from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useHasPlus } from "@/billing/useEntitlement";
@@ -61,7 +66,10 @@ export function HomeScreen(): ReactNode {
         />
       </View>
       <ScreenBody gap={spacing.sm}>
-        <DailyCard session={buildDailySession(progress, today, hasPlus)} />
+        <DailyCard
+          session={buildDailySession(progress, today, hasPlus)}
+          isDone={isDailyPracticeDone(progress, today)}
+        />
         <View style={styles.rooms}>
           {listRooms("free").map((room) => (
             <RoomTile

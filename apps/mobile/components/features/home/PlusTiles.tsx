@@ -8,7 +8,7 @@ import { Row, RowChevron } from "@/components/ui/Row";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useColors } from "@/theme/AppThemeProvider";
-import { spacing } from "@/theme/tokens";
+import { maxFontScale, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { PLUS_FEATURES } from "../paywall/plusFeatures";
 
@@ -50,6 +50,7 @@ export function PlusTiles({
                 {!hasPlus && <Icon name="lock-closed" size={16} />}
                 {hasDueBadge && (
                   <Chip
+                    maxFontSizeMultiplier={maxFontScale.grid}
                     tint={tint}
                     label={dueCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(dueCount)}
                   />
@@ -79,7 +80,7 @@ export function PlusTiles({
 
 const styles = StyleSheet.create({
   modes: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  mode: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
+  mode: { flexGrow: 1, justifyContent: "space-between", gap: spacing.xs, padding: spacing.md },
   topRow: {
     minHeight: 28,
     flexDirection: "row",

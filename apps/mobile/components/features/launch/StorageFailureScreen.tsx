@@ -50,7 +50,7 @@ export function StorageFailureScreen({ name, store }: NamedStore): ReactNode {
           title="Start fresh?"
           message={`Tenace will open without your ${name}. The copy that it could not open stays on this device.`}
           cancelLabel="Cancel"
-          confirmLabel="Continue"
+          confirmLabel="Yes, start fresh"
           onCancel={() => setIsConfirming(false)}
           onConfirm={() => store.archiveDocument(clock.getNow())}
         />

@@ -1,7 +1,9 @@
 import type { Lesson } from "@tenace/content";
-import { completeLesson, findLessonProgress } from "@tenace/learning-engine";
+import { completeLesson, findLessonProgress, type Tally } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
+import { isGoodScore } from "@/components/features/results/ScoreHero";
 import { AppButton } from "@/components/ui/AppButton";
+import { ButtonPair } from "@/components/ui/ButtonPair";
 import { getRoomPath } from "@/navigation/paths";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useProgressStore } from "@/progress/useProgress";
@@ -10,14 +12,26 @@ import { Quiz } from "../drill/Quiz";
 import { StreakWeek } from "../results/StreakWeek";
 import { Summary } from "../results/Summary";
 
-export function LessonQuiz({ lesson }: { lesson: Lesson }): ReactNode {
+function QuizRun({ lesson, onRetry }: { lesson: Lesson; onRetry: () => void }): ReactNode {
   const { returnToPath } = useAppNavigation();
   const { clock } = useServices();
   const progressStore = useProgressStore();
   const [previousBestScore] = useState(
-    () => findLessonProgress(progressStore.getState(), lesson.id)?.bestScore ?? 0,
+    () => findLessonProgress(progressStore.getState(), lesson.id)?.bestScore,
   );
   const { title, items } = lesson.loadPack();
+  const exitButton = {
+    label: "Back to the room",
+    onPress: () => returnToPath(getRoomPath(lesson.roomId)),
+  };
+
+  /** A first score is a record only when it is a good one. */
+  function isRecord(tally: Tally): boolean {
+    return previousBestScore === undefined
+      ? isGoodScore(tally)
+      : tally.correctCount > previousBestScore;
+  }
+
   return (
     <Quiz
       title={title}
@@ -31,14 +45,16 @@ export function LessonQuiz({ lesson }: { lesson: Lesson }): ReactNode {
         <Summary
           title={title}
           results={results}
-          achievement={
-            results.tally.correctCount > previousBestScore ? "New best score" : undefined
-          }
+          achievement={isRecord(results.tally) ? "New best score" : undefined}
           footer={
-            <AppButton
-              label="Back to the room"
-              onPress={() => returnToPath(getRoomPath(lesson.roomId))}
-            />
+            isGoodScore(results.tally) ? (
+              <AppButton {...exitButton} />
+            ) : (
+              <ButtonPair
+                secondary={{ label: "Try again", onPress: onRetry }}
+                primary={exitButton}
+              />
+            )
           }
         >
           <StreakWeek />
@@ -46,4 +62,9 @@ export function LessonQuiz({ lesson }: { lesson: Lesson }): ReactNode {
       )}
     />
   );
+}
+
+export function LessonQuiz({ lesson }: { lesson: Lesson }): ReactNode {
+  const [runIndex, setRunIndex] = useState(0);
+  return <QuizRun key={runIndex} lesson={lesson} onRetry={() => setRunIndex(runIndex + 1)} />;
 }

@@ -1,36 +1,24 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { ScreenBody, ScreenFooter } from "@/components/layout/Screen";
+import { CardFan } from "@/components/features/table/CardFan";
+import { ScreenFooter } from "@/components/layout/Screen";
 import { AppText } from "@/components/ui/AppText";
+import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { TextButton } from "@/components/ui/TextButton";
-import { TintedIcon } from "@/components/ui/TintedIcon";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
-import { spacing } from "@/theme/tokens";
+import { useColors } from "@/theme/AppThemeProvider";
+import { layout, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
-import { CardFan } from "../table/CardFan";
-import { PLUS_FEATURES } from "./plusFeatures";
+import { FeatureList } from "./FeatureList";
 import { useOpenTerms } from "./useOpenTerms";
 
 interface PaywallLayoutProps {
   readonly isSubscriber: boolean;
-  /** Shortens the heading, so that a notice does not push a plan out of view. */
+  /** Shortens the feature list, so that a notice does not push a plan out of view. */
   readonly hasNotice: boolean;
   readonly plans: ReactNode;
-  /** The purchase button and its terms. They are pinned, unless they would cover the plans. */
+  /** The purchase button and its terms. With large text they scroll with the plans. */
   readonly children: ReactNode;
-}
-
-function FeatureList(): ReactNode {
-  return (
-    <View style={styles.features}>
-      {Object.values(PLUS_FEATURES).map(({ icon, tint, benefit }) => (
-        <View key={benefit} style={styles.row}>
-          <TintedIcon icon={icon} tint={tint} size={34} />
-          <AppText style={styles.text}>{benefit}</AppText>
-        </View>
-      ))}
-    </View>
-  );
 }
 
 export function PaywallLayout({
@@ -39,11 +27,11 @@ export function PaywallLayout({
   plans,
   children,
 }: PaywallLayoutProps): ReactNode {
+  const colors = useColors();
   const { openPath } = useAppNavigation();
-  const { isShort, hasLargeText } = useViewport();
+  const { isTall, isShort, isVeryShort, isWide, hasLargeText } = useViewport();
   const openTerms = useOpenTerms();
-  const isFooterPinned = !hasLargeText && !(isShort && isSubscriber);
-  const arePlansFirst = isShort || isSubscriber;
+  const showsIntroduction = hasLargeText || !(isVeryShort && (hasNotice || isSubscriber));
   const footer = (
     <>
       {children}
@@ -55,40 +43,45 @@ export function PaywallLayout({
   );
   return (
     <>
-      <ScreenBody reachesBottomEdge={!isFooterPinned} gap={spacing.sm}>
-        <View style={styles.row}>
-          <View style={styles.text}>
+      <HintedScrollView fadeColor={colors.page} style={styles.fill} contentStyle={styles.body}>
+        <View style={styles.heading}>
+          <View style={styles.fill}>
             <AppText role="heading" variant="title">
               Tenace Plus
             </AppText>
-            {!hasNotice && (
+            {showsIntroduction && (
               <AppText variant="row" isSecondary>
-                The four rooms stay free.
+                {isSubscriber ? "Change your plan." : "The four rooms stay free."}
               </AppText>
             )}
           </View>
-          {!hasLargeText && !hasNotice && (
-            <CardFan cards={["SA", "SQ"]} cardWidth={isShort ? 40 : 56} />
+          {!hasLargeText && !isVeryShort && (
+            <CardFan cards={["SA", "SQ"]} cardWidth={isWide ? 90 : 52} />
           )}
         </View>
-        {!arePlansFirst && <FeatureList />}
+        {showsIntroduction && !isSubscriber && (
+          <FeatureList
+            isDense={!isTall || (hasNotice && !isWide)}
+            isSummarized={!hasLargeText && (isShort || (hasNotice && !isTall))}
+          />
+        )}
         {plans}
-        {arePlansFirst && <FeatureList />}
-        {!isFooterPinned && footer}
-      </ScreenBody>
-      {isFooterPinned && <ScreenFooter>{footer}</ScreenFooter>}
+        {hasLargeText && footer}
+      </HintedScrollView>
+      <ScreenFooter hasFade={false}>{!hasLargeText && footer}</ScreenFooter>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  features: {
+  fill: { flex: 1 },
+  body: {
     flexGrow: 1,
-    justifyContent: "space-evenly",
-    gap: spacing.xs,
+    gap: spacing.sm,
+    paddingHorizontal: layout.pageMargin,
+    paddingBottom: spacing.sm,
   },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  text: { flex: 1 },
+  heading: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
   links: {
     flexDirection: "row",
     justifyContent: "center",

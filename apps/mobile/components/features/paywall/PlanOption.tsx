@@ -27,7 +27,7 @@ export function PlanOption({
   const { gold } = useColors().tints;
   const name = PLAN_NAMES[product.id];
   const price = formatPlanPrice(product);
-  const detail = isCurrent ? "Your current plan" : describePlanOffer(product);
+  const detail = isCurrent ? "Current plan" : describePlanOffer(product);
   return (
     <TouchablePanel
       role="radio"
@@ -41,6 +41,8 @@ export function PlanOption({
       ]}
     >
       <Row
+        isDense
+        isLeadingRequired
         title={name}
         detail={detail}
         leading={

@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import type { ProductId } from "@/billing/billing";
 import type { StoreActions } from "@/billing/useStoreActions";
 import { AppButton } from "@/components/ui/AppButton";
@@ -68,21 +69,22 @@ export function PlanPicker({
       onSelect={() => setPreferredProductId(product.id)}
     />
   ));
+  const leavesSubscription = isLifetimeSelected && isSubscriber;
   return (
     <PaywallLayout isSubscriber={isSubscriber} hasNotice={outcome !== null} plans={plans}>
-      {isLifetimeSelected && isSubscriber && (
-        <>
+      {leavesSubscription && (
+        <View>
           <Notice
             icon="information-circle"
             tint="blue"
-            message="Lifetime does not end your subscription. It renews until you cancel it."
+            message="Your subscription still renews until you cancel it."
           />
           <TextButton
             label="Manage subscription"
             isDisabled={isBusy}
             onPress={() => runAction({ kind: "manage" })}
           />
-        </>
+        </View>
       )}
       {notice}
       {selectedProduct && (

@@ -28,5 +28,5 @@ export function PriceStatus({ isLoading }: { isLoading: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { minHeight: 220, alignItems: "center", justifyContent: "center", gap: spacing.sm },
+  panel: { minHeight: 196, alignItems: "center", justifyContent: "center", gap: spacing.sm },
 });

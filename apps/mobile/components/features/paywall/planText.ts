@@ -18,7 +18,8 @@ export function describePlanOffer({ id, isTrialEligible }: Product): string {
 }
 
 export function describePlanTerms({ id, displayPrice, isTrialEligible }: Product): string {
-  if (id === "lifetime") return `One payment of ${displayPrice}, and Plus is yours for good.`;
+  if (id === "lifetime")
+    return `One payment of ${displayPrice}, charged to your store account. Plus is then yours for good.`;
   const price = `${displayPrice} a ${BILLING_PERIODS[id]}`;
   const offer = isTrialEligible ? `Free for 7 days, then ${price}` : price;
   return `${offer}. Renews automatically until you cancel in your store account.`;

@@ -93,15 +93,12 @@ function ProgressReport({ progress }: { progress: Progress }): ReactNode {
 
 export function ProgressScreen(): ReactNode {
   const progress = useProgress();
+  const isEmpty = progress.dayTotals.length === 0;
   return (
     <Screen>
       <ScreenHeader title="Progress" />
-      <ScreenBody>
-        {progress.dayTotals.length === 0 ? (
-          <EmptyProgress />
-        ) : (
-          <ProgressReport progress={progress} />
-        )}
+      <ScreenBody isCentered={isEmpty}>
+        {isEmpty ? <EmptyProgress /> : <ProgressReport progress={progress} />}
       </ScreenBody>
     </Screen>
   );

@@ -58,6 +58,10 @@ export function GlossaryList(): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  search: { paddingHorizontal: layout.pageMargin, paddingVertical: spacing.xs },
+  search: {
+    paddingHorizontal: layout.pageMargin,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   list: { flexGrow: 1, paddingHorizontal: layout.pageMargin },
 });

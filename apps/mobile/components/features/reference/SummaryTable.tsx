@@ -6,7 +6,7 @@ import { toSpokenText } from "@/text/spokenText";
 import { maxFontScale, spacing } from "@/theme/tokens";
 import type { TableSection } from "./summaries";
 
-export function SummaryTable({ title, columns, rows }: TableSection): ReactNode {
+export function SummaryTable({ title, note, columns, rows }: TableSection): ReactNode {
   const cellProps = { maxFontSizeMultiplier: maxFontScale.grid, style: styles.cell };
   return (
     <RowSection title={title}>
@@ -41,6 +41,11 @@ export function SummaryTable({ title, columns, rows }: TableSection): ReactNode 
           </View>
         );
       })}
+      {note !== undefined && (
+        <AppText variant="detail" isSecondary style={styles.note}>
+          {note}
+        </AppText>
+      )}
     </RowSection>
   );
 }
@@ -48,5 +53,6 @@ export function SummaryTable({ title, columns, rows }: TableSection): ReactNode 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.xs },
   label: { flex: 1 },
+  note: { paddingVertical: spacing.sm },
   cell: { width: "26%", textAlign: "right" },
 });

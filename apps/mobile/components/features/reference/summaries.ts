@@ -1,5 +1,6 @@
 export interface TableSection {
   readonly title: string;
+  readonly note?: string;
   readonly columns: readonly string[];
   readonly rows: readonly (readonly [label: string, ...values: string[]])[];
 }
@@ -31,6 +32,7 @@ export const SUMMARIES: Record<SummaryId, readonly (ListSection | TableSection)[
   responses: [
     {
       title: "Partner opens 1NT",
+      note: "For balanced hands without a four-card major.",
       columns: ["Points"],
       rows: [
         ["Pass", "0–7"],
@@ -58,7 +60,6 @@ export const SUMMARIES: Record<SummaryId, readonly (ListSection | TableSection)[
           "A raise needs support",
           "Three cards in a major, four diamonds or five clubs. Over a minor, show a four-card major first.",
         ],
-        ["Over 1NT", "These replies are for balanced hands without a four-card major."],
       ],
     },
   ],
@@ -66,10 +67,10 @@ export const SUMMARIES: Record<SummaryId, readonly (ListSection | TableSection)[
     {
       title: "Which suit",
       rows: [
-        ["Against notrump", "Partner’s suit, or your longest and strongest."],
+        ["Against notrump", "Partner's suit, or your longest and strongest."],
         [
           "Against a suit",
-          "Partner’s suit, a sequence or a singleton. Never a low card from a suit with the ace.",
+          "Partner's suit, a sequence or a singleton. Never a low card from a suit with the ace.",
         ],
       ],
     },
@@ -89,8 +90,8 @@ export const SUMMARIES: Record<SummaryId, readonly (ListSection | TableSection)[
   ],
   scoring: [
     {
-      title: "Making a contract",
-      columns: ["Trick 7", "8 and on"],
+      title: "Making a contract, per trick",
+      columns: ["7th trick", "Later"],
       rows: [
         ["♣ or ♦", "20", "20"],
         ["♥ or ♠", "30", "30"],
@@ -102,7 +103,7 @@ export const SUMMARIES: Record<SummaryId, readonly (ListSection | TableSection)[
       columns: VULNERABILITY_COLUMNS,
       rows: [
         ["Part-score bonus", "50", "50"],
-        ["Game bonus", "300", "500"],
+        ["Game bonus, for 100 trick points bid", "300", "500"],
         ["Small slam adds", "500", "750"],
         ["Grand slam adds", "1,000", "1,500"],
       ],
@@ -112,9 +113,9 @@ export const SUMMARIES: Record<SummaryId, readonly (ListSection | TableSection)[
       columns: VULNERABILITY_COLUMNS,
       rows: [
         ["Not doubled", "50", "100"],
-        ["Doubled: first", "100", "200"],
-        ["Second and third", "200", "300"],
-        ["Each after that", "300", "300"],
+        ["Doubled: 1st", "100", "200"],
+        ["Doubled: 2nd, 3rd", "200", "300"],
+        ["Doubled: 4th on", "300", "300"],
       ],
     },
   ],

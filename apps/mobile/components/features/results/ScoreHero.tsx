@@ -16,10 +16,14 @@ export interface ScoreHeroProps {
   readonly achievement?: string;
 }
 
+export function isGoodScore(tally: Tally): boolean {
+  return getAccuracy(tally) >= 0.7;
+}
+
 function getRemark(tally: Tally): string {
   const accuracy = getAccuracy(tally);
   if (accuracy === 1 && tally.answerCount >= 5) return "A grand slam";
-  if (accuracy >= 0.7) return "Well played";
+  if (isGoodScore(tally)) return "Well played";
   return accuracy >= 0.4 ? "Getting there" : "Keep at it";
 }
 
@@ -59,6 +63,6 @@ export function ScoreHero({
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: spacing.lg },
+  hero: { alignItems: "center", gap: spacing.lg, paddingBottom: spacing.xs },
   headline: { alignItems: "center", gap: spacing.xs },
 });

@@ -50,7 +50,7 @@ export function Summary({
       >
         <Screen>
           <ScreenHeader title={title} />
-          <ScreenBody>
+          <ScreenBody isCentered>
             <ScoreHero tally={results.tally} {...heroProps} />
             {children}
             {misses.length > 0 && (

@@ -24,39 +24,37 @@ export function ReviewForecast({
     <Panel>
       <PanelHeading
         title={`${formatNumber(upcomingEntries.length)} not yet due`}
-        detail={upcomingEntries.length > 0 ? "Next 7 days" : "The week ahead is clear"}
+        detail="Next 7 days"
       />
-      {upcomingEntries.length > 0 && (
-        <View style={styles.chart}>
-          {forecast.map(({ day, dueCount }) => (
-            <View
-              key={day}
-              accessible
-              role="group"
-              aria-label={`${formatWeekday(day)}: ${dueCount} due`}
-              style={styles.column}
-            >
-              {dueCount > 0 && (
-                <AppText variant="detailBold" maxFontSizeMultiplier={maxFontScale.grid}>
-                  {dueCount}
-                </AppText>
-              )}
-              <View
-                style={[
-                  styles.bar,
-                  {
-                    height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * dueCount) / maxDueCount),
-                    backgroundColor: dueCount > 0 ? colors.tints.pink.foreground : colors.border,
-                  },
-                ]}
-              />
-              <AppText variant="detail" isSecondary maxFontSizeMultiplier={maxFontScale.fixed}>
-                {formatWeekday(day).slice(0, 3)}
+      <View style={styles.chart}>
+        {forecast.map(({ day, dueCount }) => (
+          <View
+            key={day}
+            accessible
+            role="group"
+            aria-label={`${formatWeekday(day)}: ${dueCount} due`}
+            style={styles.column}
+          >
+            {dueCount > 0 && (
+              <AppText variant="detailBold" maxFontSizeMultiplier={maxFontScale.grid}>
+                {dueCount}
               </AppText>
-            </View>
-          ))}
-        </View>
-      )}
+            )}
+            <View
+              style={[
+                styles.bar,
+                {
+                  height: Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * dueCount) / maxDueCount),
+                  backgroundColor: dueCount > 0 ? colors.tints.pink.foreground : colors.border,
+                },
+              ]}
+            />
+            <AppText variant="detail" isSecondary maxFontSizeMultiplier={maxFontScale.fixed}>
+              {formatWeekday(day).slice(0, 3)}
+            </AppText>
+          </View>
+        ))}
+      </View>
     </Panel>
   );
 }

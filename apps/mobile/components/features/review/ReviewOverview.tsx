@@ -4,6 +4,7 @@ import { Message } from "@/components/layout/Message";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { AppButton } from "@/components/ui/AppButton";
+import { AppText } from "@/components/ui/AppText";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useBackSwipe } from "@/navigation/useBackSwipe";
@@ -37,7 +38,7 @@ export function ReviewOverview({ roundItemCount, onStart }: ReviewOverviewProps)
   return (
     <Screen>
       <ScreenHeader title={PLUS_FEATURES.review.title} onBack={goBack} />
-      <ScreenBody>
+      <ScreenBody isCentered>
         <Message
           picture={
             hasDueItems ? (
@@ -53,10 +54,15 @@ export function ReviewOverview({ roundItemCount, onStart }: ReviewOverviewProps)
               : "Each miss comes back at longer gaps until you know it for good."
           }
         />
-        {(hasDueItems || upcomingEntries.length > 0) && (
+        {upcomingEntries.length > 0 && (
           <ReviewForecast upcomingEntries={upcomingEntries} today={today} />
         )}
         {hasDueItems && <DueItemList entries={dueEntries} />}
+        {hasDueItems && upcomingEntries.length === 0 && (
+          <AppText variant="row" isSecondary isCentered>
+            Nothing else is scheduled.
+          </AppText>
+        )}
       </ScreenBody>
       <ScreenFooter>
         {hasDueItems ? (

@@ -49,7 +49,7 @@ export function ReviewSummary({ results, onContinue, onDone }: ReviewSummaryProp
       footer={footer}
     >
       <FigureTiles figures={figures} />
-      {listMisses(results).length === 0 && (
+      {upcomingEntries.length > 0 && listMisses(results).length === 0 && (
         <ReviewForecast upcomingEntries={upcomingEntries} today={today} />
       )}
     </Summary>

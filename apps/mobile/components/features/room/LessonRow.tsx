@@ -5,6 +5,8 @@ import { Chip } from "@/components/ui/Chip";
 import { TouchableRow } from "@/components/ui/Row";
 import { type IconAppearance, TintedIcon } from "@/components/ui/TintedIcon";
 import { formatCount } from "@/text/format";
+import { joinWords } from "@/text/lineBreaks";
+import { useViewport } from "@/theme/useViewport";
 
 interface LessonState {
   readonly lesson: Lesson;
@@ -43,10 +45,14 @@ function getLessonStatus({ lesson, lessonProgress, isNext, isLocked }: LessonSta
 export function LessonRow({ onPress, ...state }: LessonState & { onPress: () => void }): ReactNode {
   const { title, items, coachingCards = [] } = state.lesson.loadPack();
   const { icon, tint, chipLabel, spokenStatus } = getLessonStatus(state);
+  const { hasLargeText, isNarrow } = useViewport();
+  // The row omits its icon at this size, so a chip shows completion instead.
+  const statusLabel =
+    chipLabel ?? (hasLargeText && isNarrow && state.lessonProgress?.completed && "Done");
   const detail =
     state.lesson.kind === "cards"
-      ? `Coaching cards · ${formatCount(coachingCards.length, "card")}`
-      : `Quiz · ${formatCount(items.length, "question")}`;
+      ? `Coaching cards · ${joinWords(formatCount(coachingCards.length, "card"))}`
+      : `Quiz · ${joinWords(formatCount(items.length, "question"))}`;
   return (
     <TouchableRow
       title={title}
@@ -54,7 +60,7 @@ export function LessonRow({ onPress, ...state }: LessonState & { onPress: () => 
       spokenStatus={spokenStatus}
       onPress={onPress}
       leading={<TintedIcon icon={icon} tint={tint} size={34} isRound />}
-      status={chipLabel && <Chip label={chipLabel} tint={tint} />}
+      status={statusLabel && <Chip label={statusLabel} tint={tint} />}
     />
   );
 }

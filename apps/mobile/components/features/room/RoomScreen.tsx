@@ -6,6 +6,7 @@ import { PLUS_FEATURES } from "@/components/features/paywall/plusFeatures";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { AppButton } from "@/components/ui/AppButton";
+import { AppText } from "@/components/ui/AppText";
 import { Meter } from "@/components/ui/Meter";
 import { Row } from "@/components/ui/Row";
 import { RowSection } from "@/components/ui/Section";
@@ -14,12 +15,14 @@ import { getLessonPath } from "@/navigation/paths";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useProgress } from "@/progress/useProgress";
 import { formatCount } from "@/text/format";
+import { useViewport } from "@/theme/useViewport";
 import { LessonRow } from "./LessonRow";
 import { ROOM_APPEARANCES } from "./roomAppearance";
 
 export function RoomScreen({ room }: { room: Room }): ReactNode {
   const { goBack, openPath } = useAppNavigation();
   const progress = useProgress();
+  const { hasLargeText } = useViewport();
   const hasPlus = useHasPlus();
   const { completedCount, lessonCount, percent, nextLesson } = getRoomProgress(progress, room.id);
   const appearance = ROOM_APPEARANCES[room.id];
@@ -61,6 +64,13 @@ export function RoomScreen({ room }: { room: Room }): ReactNode {
       </ScreenBody>
       {nextLesson && (
         <ScreenFooter>
+          {completedCount > 0 && !hasLargeText && (
+            <AppText
+              variant="row"
+              isSecondary
+              isCentered
+            >{`Up next: ${nextLesson.loadPack().title}`}</AppText>
+          )}
           <AppButton
             label={completedCount === 0 ? "Start the first lesson" : "Continue"}
             onPress={() => openPath(getLessonPath(nextLesson.id))}

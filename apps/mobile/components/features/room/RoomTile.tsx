@@ -32,10 +32,10 @@ export function RoomTile({ room, progress, style }: RoomTileProps): ReactNode {
       style={[styles.tile, isWide && styles.wideTile, style]}
     >
       <View style={styles.topRow}>
-        <TintedIcon {...appearance} size={isWide ? 64 : 40} />
+        <TintedIcon {...appearance} />
         <AppText variant="row" isSecondary>{`${percent}%`}</AppText>
       </View>
-      <View style={styles.text}>
+      <View>
         <AppText variant={isNarrow ? "rowTitle" : "subheading"}>{room.title}</AppText>
         <AppText variant="detail" isSecondary>
           {room.subtitle}
@@ -52,8 +52,7 @@ export function RoomTile({ room, progress, style }: RoomTileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: spacing.sm, paddingHorizontal: spacing.md },
-  text: { flexGrow: 1 },
+  tile: { justifyContent: "space-evenly", gap: spacing.sm, padding: spacing.md },
   wideTile: { paddingHorizontal: spacing.lg },
   topRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 });

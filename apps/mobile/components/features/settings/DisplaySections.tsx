@@ -81,7 +81,7 @@ export function DisplaySections(): ReactNode {
         <SwitchRow
           name="hasFourColorSuits"
           title="Four-color suits"
-          detail="A color for each of ♠ ♥ ♦ ♣"
+          detail="Orange diamonds and green clubs"
         />
         <SwitchRow name="hasHaptics" title="Haptics" detail="A gentle buzz when you answer" />
       </RowSection>

@@ -4,7 +4,7 @@ import type { Entitlement } from "@/billing/billing";
 import { useEntitlement, useHasPlus } from "@/billing/useEntitlement";
 import { useStoreActions } from "@/billing/useStoreActions";
 import { Notice } from "@/components/ui/Notice";
-import { Row, TouchableRow } from "@/components/ui/Row";
+import { Row, RowChevron, TouchableRow } from "@/components/ui/Row";
 import { RowSection } from "@/components/ui/Section";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
@@ -39,7 +39,7 @@ export function PlusSection(): ReactNode {
     return (
       <TouchableRow
         title={title}
-        status={spinner}
+        trailing={spinner || <RowChevron />}
         disabled={pendingKind !== null}
         onPress={() => runAction({ kind })}
       />

@@ -14,7 +14,7 @@ const TOPICS = [
   },
   {
     title: "Purchases",
-    text: "The App Store or Google Play handles payment under its own privacy policy. Tenace asks the store for prices and for the plan you own. It never sees your name or card.",
+    text: "Your app store handles payment under its own privacy policy. Tenace asks the store for prices and for the plan you own. It never sees your name or card.",
   },
   {
     title: "Erasing your data",

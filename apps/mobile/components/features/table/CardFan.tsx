@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
 import { radius } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { PlayingCard } from "./PlayingCard";
 
 const STEP_DEGREES = 15;
@@ -13,11 +14,12 @@ const ARC_DROP = 0.07;
 /** A decorative fan of cards. */
 export function CardFan({
   cards,
-  cardWidth,
+  cardWidth: phoneCardWidth,
 }: {
   cards: readonly Card[];
   cardWidth: number;
 }): ReactNode {
+  const cardWidth = phoneCardWidth * useViewport().pictureScale;
   const boxShadow = `-1px 2px 6px ${useColors().cardShadow}`;
   const cardHeight = cardWidth * 1.4;
   const size = { width: cardWidth * (1.3 + STEP_X * (cards.length - 1)), height: cardHeight * 1.2 };

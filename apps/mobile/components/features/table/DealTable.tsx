@@ -1,4 +1,11 @@
-import { getPartner, SEAT_NAMES, type Seat } from "@tenace/bridge-engine";
+import {
+  getPartner,
+  getTrumpSuit,
+  getWinningCard,
+  parsePartialHand,
+  SEAT_NAMES,
+  type Seat,
+} from "@tenace/bridge-engine";
 import { type Diagram, getLearnerSeat, isOpeningLead } from "@tenace/content";
 import type { TableFrame } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
@@ -6,7 +13,7 @@ import { View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
 import { useViewport } from "@/theme/useViewport";
 import { Compass, getEdgeSeat, isSideEdge, type TableEdge } from "./Compass";
-import { HandPanel } from "./HandPanel";
+import { RowHandPanel, SideHandPanel } from "./HandPanel";
 import { HandView } from "./HandView";
 import { isShortEnding } from "./illustrationShape";
 import { Nameplate } from "./Nameplate";
@@ -14,6 +21,7 @@ import { type CardChoice, PlayableHand } from "./PlayableHand";
 import { SeatMarker } from "./SeatMarker";
 import { describeHand } from "./spokenTable";
 import { type CardOutlines, TrickView } from "./TrickView";
+import { useSidePanelLayout } from "./tableMetrics";
 
 interface DealTableProps {
   readonly diagram: Diagram;
@@ -47,12 +55,18 @@ export function DealTable({
   cardOutlines,
 }: DealTableProps): ReactNode {
   const colors = useColors();
-  const { isShort, isVeryShort } = useViewport();
+  const { isTall, isShort, isVeryShort } = useViewport();
   const handScale = isShortEnding(diagram) && !isCompact ? "large" : "medium";
   const learnerSeat = getLearnerSeat(diagram);
   const isFaceUp = (seat: Seat): boolean => isRevealed || diagram.visibleSeats.includes(seat);
-  const hasSidePanel =
-    isFaceUp(getEdgeSeat(learnerSeat, "left")) || isFaceUp(getEdgeSeat(learnerSeat, "right"));
+  const sideSeats = [getEdgeSeat(learnerSeat, "left"), getEdgeSeat(learnerSeat, "right")].filter(
+    isFaceUp,
+  );
+  const hasSidePanel = sideSeats.length > 0;
+  const sidePanelLayout = useSidePanelLayout(
+    sideSeats.map((seat) => parsePartialHand(diagram.deal[seat])),
+  );
+  const hasInlineLabels = isRevealed ? !isTall : isVeryShort && !playableSeat;
 
   function renderSeat(seat: Seat, edge: TableEdge): ReactNode {
     const role = getSeatRole(seat, learnerSeat, diagram.declarer);
@@ -71,7 +85,8 @@ export function DealTable({
     const label = role ? `${SEAT_NAMES[seat]} · ${role}` : SEAT_NAMES[seat];
     if (isSideEdge(edge))
       return (
-        <HandPanel
+        <SideHandPanel
+          {...sidePanelLayout}
           label={role === "Dummy" ? `Dummy (${seat})` : SEAT_NAMES[seat]}
           spokenLabel={label}
           hand={hand}
@@ -79,11 +94,11 @@ export function DealTable({
       );
     if (isCompact && seat !== playableSeat)
       return (
-        <HandPanel
-          label={isVeryShort ? seat : label}
+        <RowHandPanel
+          label={hasInlineLabels ? seat : label}
+          isLabelInline={hasInlineLabels}
           spokenLabel={label}
           hand={hand}
-          isHorizontal
         />
       );
 
@@ -99,15 +114,16 @@ export function DealTable({
       );
     return (
       <View>
-        <Nameplate
-          text={label}
-          tint={{ foreground: colors.secondaryText, background: colors.tablePanel }}
-        />
+        <Nameplate text={label} />
         <HandView cards={hand} spokenLabel={describeHand(label, hand)} scale={handScale} />
       </View>
     );
   }
 
+  const winnerOutline =
+    frame.seatToPlay === null
+      ? { [getWinningCard(frame.trick, getTrumpSuit(diagram.contract))]: colors.cardOutline.winner }
+      : undefined;
   return (
     <Compass isSpread bottomSeat={learnerSeat} renderSeat={renderSeat}>
       {(choice || isRevealed || frame.trick.cards.length > 0) && (
@@ -116,7 +132,7 @@ export function DealTable({
           scale={hasSidePanel || isShort ? "small" : handScale}
           bottomSeat={learnerSeat}
           pendingSeat={frame.seatToPlay}
-          cardOutlines={cardOutlines}
+          cardOutlines={cardOutlines ?? winnerOutline}
         />
       )}
     </Compass>

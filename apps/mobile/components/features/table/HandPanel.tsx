@@ -1,11 +1,11 @@
-import { type Hand, SUIT_SYMBOLS, SUITS, type Suit } from "@tenace/bridge-engine";
+import { type Hand, SUIT_SYMBOLS, SUITS } from "@tenace/bridge-engine";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { formatRanks } from "@/text/holdings";
 import { useColors } from "@/theme/AppThemeProvider";
-import { maxFontScale, radius, spacing } from "@/theme/tokens";
-import { useViewport } from "@/theme/useViewport";
+import { maxFontScale, radius, spacing, textVariants } from "@/theme/tokens";
+import type { SidePanelLayout } from "./sidePanelLayout";
 import { describeHand } from "./spokenTable";
 import { useTableMetrics } from "./tableMetrics";
 
@@ -13,46 +13,18 @@ interface HandPanelProps {
   readonly label: string;
   readonly spokenLabel: string;
   readonly hand: Hand;
-  /** Runs the suits across instead of down, to save height. */
-  readonly isHorizontal?: boolean;
 }
 
-/** Below this width the ranks use the smaller type, so that a five-card suit fits on a line. */
-const NARROW_TABLE_WIDTH = 330;
+/** Below this width a row uses the smaller type, so that thirteen cards fit on a line. */
+const NARROW_TABLE_WIDTH = 350;
 
-/** The least width of a side panel, which makes the two sides match on most deals. */
-const SIDE_WIDTH_FRACTION = 0.27;
-
-/** A compact face-up hand, one suit a line. */
-export function HandPanel({
-  label,
+function HandFrame({
   spokenLabel,
   hand,
-  isHorizontal = false,
-}: HandPanelProps): ReactNode {
+  style,
+  children,
+}: Omit<HandPanelProps, "label"> & ViewProps): ReactNode {
   const colors = useColors();
-  const { isVeryShort } = useViewport();
-  const { tableWidth } = useTableMetrics();
-  const isNarrow = tableWidth < NARROW_TABLE_WIDTH;
-  const textProps = {
-    variant: isNarrow ? "detailBold" : "rowTitle",
-    maxFontSizeMultiplier: maxFontScale.grid,
-  } as const;
-
-  function renderSuit(suit: Suit): ReactNode {
-    const ranks = formatRanks(hand, suit);
-    if (isHorizontal)
-      return <AppText key={suit} {...textProps}>{`${SUIT_SYMBOLS[suit]} ${ranks}`}</AppText>;
-    return (
-      <View key={suit} style={styles.suit}>
-        <AppText {...textProps}>{SUIT_SYMBOLS[suit]}</AppText>
-        <AppText {...textProps} style={styles.ranks}>
-          {ranks}
-        </AppText>
-      </View>
-    );
-  }
-
   return (
     <View
       accessible
@@ -60,22 +32,62 @@ export function HandPanel({
       aria-label={describeHand(spokenLabel, hand)}
       style={[
         styles.panel,
-        isHorizontal
-          ? isVeryShort && styles.inline
-          : { minWidth: tableWidth * SIDE_WIDTH_FRACTION },
         { backgroundColor: colors.tablePanel, borderColor: colors.border },
+        style,
       ]}
     >
-      <AppText
-        variant="label"
-        isSecondary
-        isCentered={isHorizontal}
-        maxFontSizeMultiplier={maxFontScale.grid}
-      >
+      {children}
+    </View>
+  );
+}
+
+/** A face-up hand at the side of the table, one suit a line. */
+export function SideHandPanel({
+  label,
+  width,
+  fontSize,
+  ...frameProps
+}: HandPanelProps & SidePanelLayout): ReactNode {
+  const labelScale = Math.max(1, fontSize / textVariants.rowTitle.fontSize);
+  return (
+    <HandFrame {...frameProps} style={{ minWidth: width }}>
+      <AppText variant="label" isSecondary maxFontSizeMultiplier={labelScale}>
         {label}
       </AppText>
-      <View style={isHorizontal && styles.horizontal}>{SUITS.map(renderSuit)}</View>
-    </View>
+      {SUITS.map((suit) => (
+        <View key={suit} style={styles.suit}>
+          <AppText variant="rowTitle" fixedSize={fontSize}>
+            {SUIT_SYMBOLS[suit]}
+          </AppText>
+          <AppText variant="rowTitle" fixedSize={fontSize} style={styles.ranks}>
+            {formatRanks(frameProps.hand, suit)}
+          </AppText>
+        </View>
+      ))}
+    </HandFrame>
+  );
+}
+
+/** A face-up hand with its suits in a row. `isLabelInline` puts a short label in that row too. */
+export function RowHandPanel({
+  label,
+  isLabelInline,
+  ...frameProps
+}: HandPanelProps & { isLabelInline: boolean }): ReactNode {
+  const variant = useTableMetrics().tableWidth < NARROW_TABLE_WIDTH ? "detailBold" : "rowTitle";
+  return (
+    <HandFrame {...frameProps} style={isLabelInline && styles.inline}>
+      <AppText variant="label" isSecondary isCentered maxFontSizeMultiplier={maxFontScale.grid}>
+        {label}
+      </AppText>
+      <View style={styles.suits}>
+        {SUITS.map((suit) => (
+          <AppText key={suit} variant={variant} maxFontSizeMultiplier={maxFontScale.grid}>
+            {`${SUIT_SYMBOLS[suit]} ${formatRanks(frameProps.hand, suit)}`}
+          </AppText>
+        ))}
+      </View>
+    </HandFrame>
   );
 }
 
@@ -87,10 +99,10 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
-  inline: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   suit: { flexDirection: "row", gap: spacing.xs },
   ranks: { flexShrink: 1 },
-  horizontal: {
+  inline: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  suits: {
     flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",

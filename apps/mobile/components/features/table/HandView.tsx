@@ -1,9 +1,10 @@
 import { type Card, getCardPoints } from "@tenace/bridge-engine";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useColors } from "@/theme/AppThemeProvider";
-import { radius, textVariants } from "@/theme/tokens";
+import { motion, radius, textVariants } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { CardRows } from "./CardRows";
 import { type CardSize, PlayingCard } from "./PlayingCard";
 import type { CardScale } from "./tableMetrics";
@@ -14,7 +15,11 @@ interface HandViewProps {
   readonly scale: CardScale;
   /** Adds a badge with its points to each honor. */
   readonly showsPoints?: boolean;
+  /** A shortcut for touch. Screen readers use the equivalent answer buttons. */
+  readonly onPressCard?: (card: Card) => void;
 }
+
+const BADGE_SIZE = 18;
 
 /** Face-up cards that cannot be played. */
 export function HandView({
@@ -22,20 +27,41 @@ export function HandView({
   spokenLabel,
   scale,
   showsPoints = false,
+  onPressCard,
 }: HandViewProps): ReactNode {
   const colors = useColors();
+  const { pictureScale } = useViewport();
+  const badgeSize = BADGE_SIZE * pictureScale;
 
   function renderCard(card: Card, size: CardSize): ReactNode {
     const points = getCardPoints(card);
+    const face = <PlayingCard card={card} {...size} />;
     return (
       <>
-        <PlayingCard card={card} {...size} />
+        {onPressCard ? (
+          <Pressable
+            aria-hidden
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => onPressCard(card)}
+            style={({ pressed }) => pressed && styles.pressed}
+          >
+            {face}
+          </Pressable>
+        ) : (
+          face
+        )}
         {showsPoints && points > 0 && (
-          <View style={[styles.badge, { backgroundColor: colors.pointBadge }]}>
+          <View
+            style={[
+              styles.badge,
+              { width: badgeSize, height: badgeSize, backgroundColor: colors.pointBadge },
+            ]}
+          >
             <AppText
               variant="detailBold"
               color={colors.cardInk.black}
-              fixedSize={textVariants.label.fontSize}
+              fixedSize={textVariants.label.fontSize * pictureScale}
             >
               {points}
             </AppText>
@@ -53,12 +79,12 @@ export function HandView({
 }
 
 const styles = StyleSheet.create({
+  pressed: { transform: [{ scale: motion.pressScale }] },
   badge: {
     position: "absolute",
     top: -8,
     right: -1,
-    width: 18,
-    height: 18,
+
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.round,

@@ -1,4 +1,4 @@
-import { describeCard, getWinningCard, parseHand } from "@tenace/bridge-engine";
+import { type Card, describeCard, getWinningCard, parseHand } from "@tenace/bridge-engine";
 import { type Diagram, getLearnerSeat, type Illustration } from "@tenace/content";
 import { getQuestionFrame } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
@@ -23,6 +23,8 @@ export interface IllustrationViewProps {
   readonly isCompact?: boolean;
   readonly showsPoints?: boolean;
   readonly showsWinningCard?: boolean;
+  /** Makes `illustration.cards` pressable. */
+  readonly onPressCard?: (card: Card) => void;
 }
 
 function StaticDeal({ diagram, isCompact }: { diagram: Diagram; isCompact: boolean }): ReactNode {
@@ -41,6 +43,7 @@ export function IllustrationView({
   isCompact = false,
   showsPoints,
   showsWinningCard,
+  onPressCard,
 }: IllustrationViewProps): ReactNode {
   const { hand: handText, cards, trick, auction, diagram, suitLayout, boardScores } = illustration;
   const { cardOutline } = useColors();
@@ -81,6 +84,7 @@ export function IllustrationView({
       {cards && (
         <HandView
           cards={cards}
+          onPressCard={onPressCard}
           spokenLabel={cards.map(describeCard).join(", ")}
           scale={scale}
           showsPoints={showsPoints}

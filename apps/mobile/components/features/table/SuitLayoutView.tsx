@@ -4,9 +4,10 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { toSpokenText } from "@/text/spokenText";
-import { maxFontScale, spacing } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 import { CARD_GAP } from "./CardRows";
 import { Compass, type TableEdge } from "./Compass";
+import { Nameplate } from "./Nameplate";
 import { PlayingCard } from "./PlayingCard";
 import { SeatMarker } from "./SeatMarker";
 import { type CardScale, useTableMetrics } from "./tableMetrics";
@@ -19,24 +20,18 @@ export function SuitLayoutView({
   suitLayout: SuitLayout;
   scale: CardScale;
 }): ReactNode {
-  const { suit, holdings } = suitLayout;
+  const { suit, holdings, playedSeats } = suitLayout;
   const size = useTableMetrics().cardSizes[holdings.E || holdings.W ? "small" : scale];
 
   function renderSeat(seat: Seat, edge: TableEdge): ReactNode {
     const ranks = holdings[seat];
     if (ranks === undefined) return <SeatMarker seat={seat} edge={edge} />;
     const cards = parseHolding(suit, ranks);
+    const label = playedSeats?.includes(seat) ? `${SEAT_NAMES[seat]} played` : SEAT_NAMES[seat];
     const spokenCards = toSpokenText(cards.map(formatCard).join(", ")) || "none";
     return (
-      <View
-        accessible
-        role="group"
-        aria-label={`${SEAT_NAMES[seat]}: ${spokenCards}`}
-        style={styles.seat}
-      >
-        <AppText variant="label" isSecondary maxFontSizeMultiplier={maxFontScale.grid}>
-          {SEAT_NAMES[seat]}
-        </AppText>
+      <View accessible role="group" aria-label={`${label}: ${spokenCards}`} style={styles.seat}>
+        <Nameplate text={label} />
         <View style={styles.cards}>
           {cards.map((card) => (
             <PlayingCard key={card} card={card} {...size} />
@@ -51,6 +46,6 @@ export function SuitLayoutView({
 }
 
 const styles = StyleSheet.create({
-  seat: { maxWidth: "100%", alignItems: "center", gap: spacing.xs, paddingHorizontal: spacing.xs },
+  seat: { maxWidth: "100%", alignItems: "center", paddingHorizontal: spacing.xs },
   cards: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: CARD_GAP },
 });

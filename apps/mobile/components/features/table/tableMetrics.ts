@@ -1,7 +1,10 @@
+import type { Hand } from "@tenace/bridge-engine";
 import { createContext, use } from "react";
-import { layout, spacing } from "@/theme/tokens";
+import { useAppTheme } from "@/theme/AppThemeProvider";
+import { layout, maxFontScale, spacing, textVariants } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import type { CardSize } from "./PlayingCard";
+import { calculateSidePanelLayout, type SidePanelLayout } from "./sidePanelLayout";
 
 /** The horizontal space that a frame around the table, such as a coaching card, takes from it. */
 export const TableInsetContext = createContext(0);
@@ -38,4 +41,17 @@ export function useTableMetrics(): TableMetrics {
     tableWidth: columnWidth - use(TableInsetContext) - margin,
     cardSizes: isShort ? SHORT_CARD_SIZES : tallCardSizes,
   };
+}
+
+/** Fits the side panels of `hands` beside a trick of small cards. */
+export function useSidePanelLayout(hands: readonly Hand[]): SidePanelLayout {
+  const trickWidth = 3 * useTableMetrics().cardSizes.small.width;
+  const gapsWidth = 6 * spacing.xs;
+  const rowWidth = useViewport().columnWidth - use(TableInsetContext);
+  const fontScale = Math.min(useAppTheme().fontScale, maxFontScale.grid);
+  return calculateSidePanelLayout(
+    hands,
+    (rowWidth - trickWidth - gapsWidth) / 2,
+    Math.floor(textVariants.rowTitle.fontSize * fontScale),
+  );
 }

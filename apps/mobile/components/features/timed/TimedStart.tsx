@@ -25,7 +25,7 @@ export function TimedStart({ onStart }: { onStart: () => void }): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={PLUS_FEATURES.timed.title} onBack={goBack} />
-      <ScreenBody>
+      <ScreenBody isCentered>
         <Message
           picture={dial}
           title="How many can you get?"

@@ -1,0 +1,52 @@
+import {
+  type Card,
+  formatCard,
+  getSuit,
+  isCard,
+  parseCard,
+  sortCards,
+} from "@tenace/bridge-engine";
+import type { Item, PlayItem } from "@tenace/content";
+import { type DrillAnswer, describeCardOutcome, formatAnswer } from "@tenace/learning-engine";
+import { formatHoldings } from "@/text/holdings";
+import type { AnswerKeyRow } from "./AnswerKey";
+
+/** Groups more than two cards by suit, as in "♠A K Q". */
+function formatAcceptedCards({ answer, alternativeAnswers }: PlayItem): string {
+  const cards = sortCards([answer, ...alternativeAnswers]);
+  if (cards.length <= 2) return cards.map(formatCard).join(" or ");
+  return formatHoldings(cards, [...new Set(cards.map(getSuit))]);
+}
+
+/** Returns the row that gives the correct answer after a miss. */
+export function getCorrectAnswerRow(item: Item): AnswerKeyRow {
+  if (item.kind === "play") {
+    const label = item.alternativeAnswers.length > 0 ? "Correct cards" : "Correct card";
+    return { label, answer: formatAcceptedCards(item), isCorrect: true };
+  }
+  const callLabel = item.answer === "Pass" ? "Correct call" : "Correct bid";
+  const label = item.kind === "bid" ? callLabel : "Correct answer";
+  return { label, answer: formatAnswer(item, item.answer), isCorrect: true };
+}
+
+/** Compares the tricks that a right and a wrong card take. Empty unless tricks decide the answer. */
+export function listOutcomeRows({ item, grade }: DrillAnswer): AnswerKeyRow[] {
+  if (item.kind !== "play" || describeCardOutcome(item, item.answer) === undefined) return [];
+
+  const createRow = (label: string, card: Card, isCorrect: boolean): AnswerKeyRow => ({
+    label,
+    answer: formatCard(card),
+    isCorrect,
+    outcome: describeCardOutcome(item, card),
+  });
+  const chosenRow = createRow("Yours", parseCard(grade.chosen), grade.isCorrect);
+  if (!grade.isCorrect)
+    return [
+      { ...createRow("Correct", item.answer, true), answer: formatAcceptedCards(item) },
+      chosenRow,
+    ];
+
+  // After a correct answer, the comparison is with the first wrong card that has its own reason.
+  const wrongCard = Object.keys(item.wrongAnswerExplanations).find(isCard);
+  return wrongCard ? [chosenRow, createRow("Instead", wrongCard, false)] : [chosenRow];
+}

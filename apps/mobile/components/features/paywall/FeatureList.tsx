@@ -1,0 +1,38 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { TintedIcon } from "@/components/ui/TintedIcon";
+import { spacing } from "@/theme/tokens";
+import { PLUS_FEATURES } from "./plusFeatures";
+
+const FEATURE_SUMMARY =
+  "Endless hands, mistake review, the 90-second challenge, extra sets and three Advanced\u00a0Tables.";
+
+interface FeatureListProps {
+  readonly isDense: boolean;
+  /** Uses one sentence instead of a row for each feature. */
+  readonly isSummarized: boolean;
+}
+
+export function FeatureList({ isDense, isSummarized }: FeatureListProps): ReactNode {
+  if (isSummarized)
+    return <AppText variant={isDense ? "detail" : "body"}>{FEATURE_SUMMARY}</AppText>;
+  return (
+    <View style={styles.list}>
+      {Object.values(PLUS_FEATURES).map(({ icon, tint, benefit }) => (
+        <View key={benefit} style={styles.row}>
+          <TintedIcon icon={icon} tint={tint} size={isDense ? 28 : 34} />
+          <AppText variant={isDense ? "row" : "body"} style={styles.text}>
+            {benefit}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.sm, paddingBottom: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  text: { flex: 1 },
+});

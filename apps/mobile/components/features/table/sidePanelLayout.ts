@@ -1,0 +1,45 @@
+import { type Hand, SUITS } from "@tenace/bridge-engine";
+import { formatRanks } from "@/text/holdings";
+import { spacing, textVariants } from "@/theme/tokens";
+
+export interface SidePanelLayout {
+  readonly width: number;
+  readonly fontSize: number;
+}
+
+/** Widths in the bold font, as fractions of its size. Other characters are about `DIGIT_EM`. */
+const CHARACTER_EMS: Readonly<Record<string, number>> = {
+  A: 0.68,
+  Q: 0.73,
+  J: 0.42,
+  1: 0.35,
+  " ": 0.27,
+};
+const DIGIT_EM = 0.58;
+const SYMBOL_EM = 0.76;
+/** The padding and border of both sides, and the gap after the symbol. */
+const FRAME_WIDTH = 2 * (spacing.sm + 1) + spacing.xs;
+/** Room for the longest label, "Dummy (W)". */
+const MIN_LINE_EM = 5;
+
+function estimateLineEm(ranks: string): number {
+  return [...ranks].reduce(
+    (sum, character) => sum + (CHARACTER_EMS[character] ?? DIGIT_EM),
+    SYMBOL_EM,
+  );
+}
+
+/** Sizes the panels of `hands` alike, in the largest type that keeps each suit on one line. */
+export function calculateSidePanelLayout(
+  hands: readonly Hand[],
+  maxWidth: number,
+  maxFontSize: number,
+): SidePanelLayout {
+  const lineEms = hands.flatMap((hand) =>
+    SUITS.map((suit) => estimateLineEm(formatRanks(hand, suit))),
+  );
+  const lineEm = Math.max(MIN_LINE_EM, ...lineEms);
+  const fittingFontSize = Math.floor((maxWidth - FRAME_WIDTH) / lineEm);
+  const fontSize = Math.max(textVariants.label.fontSize, Math.min(fittingFontSize, maxFontSize));
+  return { fontSize, width: Math.min(maxWidth, Math.ceil(lineEm * fontSize) + FRAME_WIDTH) };
+}
