@@ -17,7 +17,8 @@ export function emulateSystemFontScale(): void {
     Dimensions.get("window").fontScale = fontScale;
     // AppText scales itself, whereas a TextInput is scaled by the platform.
     const inputFontSize = textVariants.body.fontSize * Math.min(fontScale, maxFontScale.text);
-    textInputStyle.textContent = `input { font-size: ${inputFontSize}px !important; }`;
+    textInputStyle.textContent =
+      fontScale === 1 ? "" : `input { font-size: ${inputFontSize}px !important; }`;
   }
 
   applyRootFontSize();

@@ -15,7 +15,12 @@ import {
 } from "../support/displayProfiles";
 import { test } from "../support/fixtures";
 import type { ScreenState } from "./screenState";
-import { MAX_SCROLL_COUNT, saveScrollPositions, scrollToNextPage } from "./scrolling";
+import {
+  MAX_SCROLL_COUNT,
+  saveScrollPositions,
+  scrollIntoView,
+  scrollToNextPage,
+} from "./scrolling";
 import { ERROR_STATES } from "./states/errorStates";
 import { ITEM_STATES } from "./states/itemStates";
 import { LESSON_STATES } from "./states/lessonStates";
@@ -75,9 +80,7 @@ async function captureProfile(
   const basePath = path.join(OUTPUT_DIRECTORY, getProfileName(profile), state.name);
   await app.setDisplay(profile);
   const restoreScrollPositions = await saveScrollPositions(page);
-  await app
-    .getText(state.expectedText)
-    .evaluate((element) => element.scrollIntoView({ block: "nearest" }));
+  if (await scrollIntoView(app.getText(state.expectedText))) await app.waitForScrollEvent();
   await page.screenshot({ path: `${basePath}.png` });
   const violations: string[] = [];
   for (const findViolations of CHECKS) violations.push(...(await findViolations(page)));
@@ -89,7 +92,7 @@ async function captureProfile(
     await page.screenshot({ path: `${basePath}.scroll${index}.png` });
     violations.push(...(await findLowContrastTexts(page)));
   }
-  await restoreScrollPositions();
+  if (await restoreScrollPositions()) await app.waitForScrollEvent();
   return [...new Set(violations)].map((violation) => `${getProfileName(profile)}: ${violation}`);
 }
 

@@ -1,17 +1,29 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 
 /** A longer list is sampled at even intervals. */
 export const MAX_SCROLL_COUNT = 3;
 
-/** Returns a function that restores the current position of every scroll view. */
-export async function saveScrollPositions(page: Page): Promise<() => Promise<void>> {
+/** Returns a function that restores every scroll position, and reports whether any had changed. */
+export async function saveScrollPositions(page: Page): Promise<() => Promise<boolean>> {
   const savedPositions = await page.evaluateHandle(() =>
     [...document.querySelectorAll("div")].map((element) => ({ element, top: element.scrollTop })),
   );
   return () =>
     savedPositions.evaluate((positions) => {
-      for (const { element, top } of positions) element.scrollTop = top;
+      const movedPositions = positions.filter(({ element, top }) => element.scrollTop !== top);
+      for (const { element, top } of movedPositions) element.scrollTop = top;
+      return movedPositions.length > 0;
     });
+}
+
+/** Brings the element clear of the fade at the end of its scroll view. Returns whether it moved. */
+export function scrollIntoView(locator: Locator): Promise<boolean> {
+  return locator.evaluate((element) => {
+    const { top } = element.getBoundingClientRect();
+    element.style.scrollMarginBottom = "44px";
+    element.scrollIntoView({ block: "nearest" });
+    return element.getBoundingClientRect().top !== top;
+  });
 }
 
 /** Scrolls each vertical scroll view down a page. Returns false when all were at their ends. */

@@ -8,7 +8,8 @@ import { type DisplayProfile, emulateDisplay } from "./displayProfiles";
 /** Longer than the app's double-tap interval, and shorter than its briefest feedback. */
 const TAP_INTERVAL_MS = 400;
 const FRAME_MS = 16;
-const SCROLL_THROTTLE_MS = 50;
+/** React Native for Web reports the final position this long after a scroll. */
+const SCROLL_END_MS = 100;
 const SWIPE_STEP_COUNT = 8;
 const SWIPE_HOLD_MS = 200;
 
@@ -122,7 +123,8 @@ export class AppDriver {
   /** Waits until the app has handled a scroll and is ready for the next one. */
   async waitForScrollEvent(): Promise<void> {
     await this.waitForRender();
-    await this.advancePausedClock(SCROLL_THROTTLE_MS - FRAME_MS);
+    await this.advancePausedClock(SCROLL_END_MS);
+    await this.waitForRender();
   }
 
   private async tapElement(locator: Locator): Promise<void> {

@@ -17,6 +17,7 @@ export interface StoreActions {
   readonly latestKind: StoreAction["kind"] | null;
   /** The result of the latest action. */
   readonly outcome: StoreOutcome | null;
+  readonly clearOutcome: () => void;
 }
 
 function getErrorOutcome(error: Error): StoreOutcome {
@@ -55,5 +56,6 @@ export function useStoreActions(): StoreActions {
     pendingKind,
     latestKind: mutation.variables?.kind ?? null,
     outcome: mutation.error ? getErrorOutcome(mutation.error) : (mutation.data ?? null),
+    clearOutcome: mutation.reset,
   };
 }

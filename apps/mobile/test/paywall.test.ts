@@ -148,7 +148,7 @@ describe("a purchase", () => {
   });
 
   test.each([
-    { storeBehavior: "cancel", message: /^Cancelled/ },
+    { storeBehavior: "cancel", message: /^Canceled/ },
     { storeBehavior: "decline", message: /declined/ },
 
     { storeBehavior: "unreachable", message: "Store unreachable, try again" },
@@ -161,14 +161,26 @@ describe("a purchase", () => {
       billing.setBehavior(storeBehavior);
 
       await tapControl("Subscribe");
-      await advanceTime(60_000);
-
       expect(screen.getByText(message)).toBeOnTheScreen();
+
+      await advanceTime(60_000);
       expect(getControl("Subscribe")).toBeEnabled();
       expect(purchase).toHaveBeenCalledTimes(1);
       expect(await readStoredEntitlement()).toEqual(cachedEntitlement);
     },
   );
+
+  test("that was declined can be tried again", async () => {
+    const app = await renderPaywall({ storeBehavior: "decline" });
+    await tapControl("Subscribe");
+    app.billing.setBehavior("succeed");
+
+    await tapControl("OK");
+    expect(screen.queryByText(/declined/)).not.toBeOnTheScreen();
+
+    await tapControl("Subscribe");
+    expect(app.getPathname()).toBe("/timed");
+  });
 
   test("that is pending awaits approval instead of offering the plans again", async () => {
     await renderPaywall({ storeBehavior: "pending" });

@@ -16,6 +16,6 @@ export function formatRanks(cards: readonly Card[], suit: Suit): string {
 }
 
 /** Returns a line such as "♠K 10 4  ♥A 2", which breaks only between suits. */
-export function formatHoldings(cards: readonly Card[], suits: readonly Suit[] = SUITS): string {
-  return suits.map((suit) => SUIT_SYMBOLS[suit] + joinWords(formatRanks(cards, suit))).join("  ");
+export function formatHoldings(cards: readonly Card[]): string {
+  return SUITS.map((suit) => SUIT_SYMBOLS[suit] + joinWords(formatRanks(cards, suit))).join("  ");
 }

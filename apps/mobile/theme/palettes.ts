@@ -12,9 +12,11 @@ const SHARED_COLORS = {
   cardBack: "#1d5f92",
   cardShadow: "#00000040",
   cardOutline: { legal: "#3d9be0", correct: "#6fb52c", incorrect: "#f0503a", winner: "#e0a010" },
-  cardInk: { black: "#141414", red: "#c40f2e", orange: "#a84a00", green: "#14702f" },
-  dimmedCardInk: { black: "#141414", red: "#850a1e", orange: "#692e00", green: "#0b4a1e" },
+  cardInk: { black: "#141414", red: "#c40f2e", blue: "#0b57c8", green: "#14702f" },
+  dimmedCardInk: { black: "#141414", red: "#850a1e", blue: "#063a94", green: "#0b4a1e" },
   pointBadge: "#f0c674",
+  /** Brighter than the text tints, which look muddy as a wide stroke on a light page. */
+  ring: { green: "#8cc44c", orange: "#f28c45", red: "#f0503a" },
   active: "#1b6fae",
   onActive: "#ffffff",
   hero: { center: "#1a5531", edge: "#08200f", text: "#ffffff", secondaryText: "#d3e8d9" },

@@ -5,7 +5,7 @@ import type { Palette } from "./palettes";
 type InkName = keyof Palette["cardInk"];
 
 const TWO_COLOR_INKS: Record<Suit, InkName> = { S: "black", H: "red", D: "red", C: "black" };
-const FOUR_COLOR_INKS: Record<Suit, InkName> = { S: "black", H: "red", D: "orange", C: "green" };
+const FOUR_COLOR_INKS: Record<Suit, InkName> = { S: "black", H: "red", D: "blue", C: "green" };
 
 export function getSuitInkName(suit: Suit, theme: AppTheme): InkName {
   return (theme.hasFourColorSuits ? FOUR_COLOR_INKS : TWO_COLOR_INKS)[suit];

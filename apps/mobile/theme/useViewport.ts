@@ -14,22 +14,27 @@ export interface Viewport {
   /** The factor for icons, rings and other pictures. */
   readonly pictureScale: number;
   readonly hasLargeText: boolean;
+  /** Whether the screen is short, or large text fills it. */
+  readonly hasLimitedHeight: boolean;
 }
 
 export function useViewport(): Viewport {
   const { width, height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const safeHeight = height - top - bottom;
+  const isShort = safeHeight < layout.shortHeight;
+  const hasLargeText = fontScale > maxFontScale.grid;
   const isWide = width > layout.maxColumnWidth;
   return {
     columnWidth: Math.min(width, layout.maxColumnWidth),
     safeHeight,
     isNarrow: width < layout.narrowWidth,
     isTall: safeHeight >= layout.tallHeight,
-    isShort: safeHeight < layout.shortHeight,
+    isShort,
     isVeryShort: safeHeight < layout.veryShortHeight,
     isWide,
     pictureScale: isWide ? layout.wideScale : 1,
-    hasLargeText: fontScale > maxFontScale.grid,
+    hasLargeText,
+    hasLimitedHeight: isShort || hasLargeText,
   };
 }

@@ -124,8 +124,12 @@ export const MODE_STATES: readonly ScreenState[] = [
     expectedText: "1 of 1 correct",
   },
 
-  { name: "timed-start-first-run", url: FIRST_TIMED_URL, expectedText: "90 seconds" },
-  { name: "timed-start-with-best", url: RETURNING_TIMED_URL, expectedText: "90 seconds" },
+  { name: "timed-start-first-run", url: FIRST_TIMED_URL, expectedText: "How many can you get?" },
+  {
+    name: "timed-start-with-best",
+    url: RETURNING_TIMED_URL,
+    expectedText: "How many can you get?",
+  },
   { name: "timed-question", url: RETURNING_TIMED_URL, steps: ["Start"], expectedText: "Best: 12" },
   {
     name: "timed-last-seconds",

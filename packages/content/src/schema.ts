@@ -45,6 +45,7 @@ const suitLayoutSchema = z.strictObject({
   holdings: z.partialRecord(seatSchema, holdingSchema),
   /** Seats whose entry in `holdings` is only the cards that they have played. */
   playedSeats: z.array(seatSchema).optional(),
+  dummySeat: seatSchema.optional(),
 });
 
 const boardScoresSchema = z.strictObject({

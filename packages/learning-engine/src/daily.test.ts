@@ -125,17 +125,27 @@ describe("with misses only in Plus content", () => {
   });
 });
 
-test.each([
-  { attemptDay: TODAY, mode: "daily", lastDay: TODAY, expected: true },
-  { attemptDay: TODAY, mode: "daily", lastDay: YESTERDAY, expected: false },
-  { attemptDay: TODAY, mode: "lesson", lastDay: TODAY, expected: false },
-  { attemptDay: YESTERDAY, mode: "daily", lastDay: TODAY, expected: false },
-] as const)(
-  "a $mode answer on $attemptDay with a streak to $lastDay makes the practice done: $expected",
-  ({ attemptDay, mode, lastDay, expected }) => {
-    const progress = recordAttempts([createMiss(FREE_ITEM_ID, attemptDay, { mode })]);
-    const streak = { current: 1, longest: 1, lastDay };
+describe("the day's practice", () => {
+  const markedProgress = { ...EMPTY_PROGRESS, streak: { current: 1, longest: 1, lastDay: TODAY } };
+  const attempts = CARD_ITEM_IDS.map((itemId) => createMiss(itemId, TODAY, { mode: "daily" }));
+  const fullSession = buildFreeSession(EMPTY_PROGRESS);
 
-    expect(isDailyPracticeDone({ ...progress, streak }, TODAY)).toBe(expected);
-  },
-);
+  test.each([
+    { situation: "ten Daily answers", attempts, expected: true },
+    { situation: "a Daily session left early", attempts: attempts.slice(1), expected: false },
+    { situation: "a lesson", attempts: createMisses(CARD_ITEM_IDS, TODAY), expected: false },
+    {
+      situation: "yesterday's Daily session",
+      attempts: attempts.map((attempt) => ({ ...attempt, at: createTimestamp(YESTERDAY) })),
+      expected: false,
+    },
+  ])("is done after $situation: $expected", ({ attempts, expected }) => {
+    expect(isDailyPracticeDone({ ...markedProgress, attempts }, TODAY, fullSession)).toBe(expected);
+  });
+
+  test("is done after a short session that used every due and unseen item", () => {
+    const progress = { ...markedProgress, attempts: attempts.slice(7) };
+
+    expect(isDailyPracticeDone(progress, TODAY, { ...fullSession, unseenCount: 0 })).toBe(true);
+  });
+});

@@ -91,8 +91,16 @@ export function buildDailySession(progress: Progress, today: Day, hasPlus: boole
   };
 }
 
-/** Whether the learner has answered Daily items on `today`, and the day counts for the streak. */
-export function isDailyPracticeDone({ attempts, streak }: Progress, today: Day): boolean {
-  const attempt = attempts.findLast(({ mode }) => mode === "daily");
+/**
+ * Whether `today` counts for the streak and has a session's worth of Daily answers. Fewer answers
+ * are enough when `nextSession` has no due or unseen item left.
+ */
+export function isDailyPracticeDone(
+  { attempts, streak }: Progress,
+  today: Day,
+  nextSession: DailySession,
+): boolean {
+  const requiredCount = nextSession.dueCount + nextSession.unseenCount > 0 ? DAILY_ITEM_COUNT : 1;
+  const attempt = attempts.filter(({ mode }) => mode === "daily").at(-requiredCount);
   return streak.lastDay === today && attempt !== undefined && getLocalDay(attempt.at) === today;
 }

@@ -22,10 +22,11 @@ export function Message({
   title,
   detail,
 }: MessageText & { picture: ReactNode }): ReactNode {
-  const lineLength = useViewport().hasLargeText ? 0 : MIN_LINE_LENGTH;
+  const { isShort, hasLargeText } = useViewport();
+  const lineLength = hasLargeText ? 0 : MIN_LINE_LENGTH;
   return (
     <View style={styles.message}>
-      <View style={styles.picture}>{picture}</View>
+      {!(isShort && hasLargeText) && <View style={styles.picture}>{picture}</View>}
       <AppText role="heading" variant="heading" isCentered>
         {joinFinalWords(title, lineLength)}
       </AppText>

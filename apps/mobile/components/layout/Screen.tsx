@@ -1,11 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { NavigationContext } from "expo-router/react-navigation";
 import { type ReactNode, use, useEffect } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { TapGuard, useTapGuardRestart } from "@/components/ui/TapGuard";
 import { useColors } from "@/theme/AppThemeProvider";
 import { layout, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 
 interface ScreenProps {
   /** Drawn across the whole window, behind the content column. */
@@ -58,12 +60,16 @@ export function ScreenBody({
 }: ScreenBodyProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const paddingBottom = spacing.lg + (reachesBottomEdge ? bottom : 0);
+  const hasHint = useViewport().hasLimitedHeight && !reachesBottomEdge;
   return (
-    <ScrollView
-      contentContainerStyle={[styles.body, isCentered && styles.centered, { gap, paddingBottom }]}
+    <HintedScrollView
+      fadeColor={useColors().page}
+      hintLabel={hasHint ? "More" : null}
+      style={styles.fill}
+      contentStyle={[styles.body, isCentered && styles.centered, { gap, paddingBottom }]}
     >
       {children}
-    </ScrollView>
+    </HintedScrollView>
   );
 }
 
@@ -75,10 +81,14 @@ export function ScreenFooter({
   children: ReactNode;
 }): ReactNode {
   const { page } = useColors();
+  // With limited height the body has its own fade.
+  const { hasLimitedHeight } = useViewport();
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.footer, { paddingBottom: Math.max(bottom, spacing.md) }]}>
-      {hasFade && <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />}
+      {hasFade && !hasLimitedHeight && (
+        <LinearGradient colors={[`${page}00`, page]} style={styles.fade} />
+      )}
       {children}
     </View>
   );
@@ -88,6 +98,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, overflow: "hidden" },
   column: { flex: 1, alignSelf: "center", width: "100%", maxWidth: layout.maxColumnWidth },
   body: { flexGrow: 1, paddingHorizontal: layout.pageMargin, paddingTop: spacing.sm },
+  fill: { flex: 1 },
   centered: { justifyContent: "center" },
   // Lies over the end padding of `ScreenBody`, so it fades only content that continues below.
   fade: {

@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
 import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
@@ -12,6 +13,9 @@ interface ChoicePillsProps<Value extends string> {
   readonly onSelect: (value: Value) => void;
 }
 
+/** A narrower row fits its pills only without outlines or gaps. */
+const MIN_OUTLINED_WIDTH = 385;
+
 /** A single choice among a few values, in a row that scrolls when it does not fit. */
 export function ChoicePills<Value extends string>({
   groupLabel,
@@ -20,6 +24,9 @@ export function ChoicePills<Value extends string>({
   onSelect,
 }: ChoicePillsProps<Value>): ReactNode {
   const colors = useColors();
+  const { columnWidth, isNarrow, hasLargeText } = useViewport();
+  const overflows = isNarrow || hasLargeText;
+  const isTight = !overflows && columnWidth < MIN_OUTLINED_WIDTH;
   const scrollRef = useRef<ScrollView>(null);
   const offsetsByValue = useRef(new Map<Value, number>()).current;
 
@@ -35,13 +42,13 @@ export function ChoicePills<Value extends string>({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.row}
+        contentContainerStyle={[styles.row, !isTight && styles.spaced]}
       >
         {(Object.keys(labels) as Value[]).map((value) => {
           const isSelected = value === selectedValue;
           const pillColors = isSelected
             ? { backgroundColor: colors.primary, borderColor: colors.primary }
-            : { backgroundColor: colors.page, borderColor: colors.border };
+            : { backgroundColor: colors.page, borderColor: isTight ? colors.page : colors.border };
           return (
             <Touchable
               key={value}
@@ -58,7 +65,7 @@ export function ChoicePills<Value extends string>({
               }}
               style={styles.target}
             >
-              <View style={[styles.pill, pillColors]}>
+              <View style={[styles.pill, overflows && styles.widePill, pillColors]}>
                 <AppText
                   variant={isSelected ? "detailBold" : "detail"}
                   color={isSelected ? colors.onPrimary : colors.secondaryText}
@@ -77,10 +84,12 @@ export function ChoicePills<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: layout.pageMargin },
+  spaced: { gap: spacing.xs },
+  widePill: { paddingHorizontal: spacing.md },
+  row: { flexGrow: 1, paddingHorizontal: layout.pageMargin },
   target: { flexGrow: 1, justifyContent: "center" },
   pill: {
-    paddingHorizontal: spacing.md / 2,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radius.round,
     borderWidth: 1,

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { TintName } from "@/theme/palettes";
+import type { Palette } from "@/theme/palettes";
 import { textVariants } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { AppText } from "./AppText";
@@ -7,7 +7,7 @@ import { Ring } from "./Ring";
 
 interface FigureRingProps {
   readonly label: string;
-  readonly tint: TintName;
+  readonly tint: keyof Palette["ring"];
   readonly fraction: number;
   readonly value: number;
   readonly caption: string;

@@ -14,7 +14,8 @@ interface HintedScrollViewProps {
   readonly contentStyle?: StyleProp<ViewStyle>;
   /** The background that overflowing content fades into, as six hexadecimal digits. */
   readonly fadeColor: string;
-  readonly hintLabel?: string;
+  /** The label of the button. Null leaves out the button and the fade. */
+  readonly hintLabel?: string | null;
   readonly children: ReactNode;
 }
 
@@ -31,15 +32,17 @@ export function HintedScrollView({
   hintLabel = "More",
   children,
 }: HintedScrollViewProps): ReactNode {
-  const { tints, strongBorder } = useColors();
+  const { tints, border, strongBorder } = useColors();
   const isMotionReduced = useReducedMotion();
   const restartTapGuard = useTapGuardRestart();
   const scrollRef = useRef<ScrollView>(null);
   const metrics = useRef({ frameHeight: 0, contentHeight: 0, offsetY: 0 }).current;
+  const [hasMoreAbove, setHasMoreAbove] = useState(false);
   const [hasMoreBelow, setHasMoreBelow] = useState(false);
 
   function updateMetrics(change: Partial<typeof metrics>): void {
     const { frameHeight, contentHeight, offsetY } = Object.assign(metrics, change);
+    setHasMoreAbove(offsetY > 0);
     setHasMoreBelow(frameHeight > 0 && contentHeight - frameHeight - offsetY > OVERFLOW_TOLERANCE);
   }
 
@@ -66,7 +69,8 @@ export function HintedScrollView({
       >
         {children}
       </ScrollView>
-      {hasMoreBelow && (
+      {hasMoreAbove && <View style={[styles.topEdge, { backgroundColor: border }]} />}
+      {hasMoreBelow && hintLabel !== null && (
         <>
           <LinearGradient
             colors={[`${fadeColor}00`, fadeColor]}
@@ -94,6 +98,7 @@ export function HintedScrollView({
 
 const styles = StyleSheet.create({
   frame: { flexShrink: 1 },
+  topEdge: { position: "absolute", left: 0, right: 0, top: 0, height: 1 },
   fade: {
     position: "absolute",
     left: 0,
@@ -106,6 +111,7 @@ const styles = StyleSheet.create({
   target: { position: "absolute", alignSelf: "center", bottom: 0, justifyContent: "flex-end" },
   pill: {
     minHeight: 26,
+    marginBottom: spacing.xs / 2,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,

@@ -1,6 +1,7 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
 import { useColors } from "@/theme/AppThemeProvider";
+import { useViewport } from "@/theme/useViewport";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -13,5 +14,12 @@ interface IconProps {
 /** Decorative: the control or text beside an icon carries its meaning. */
 export function Icon({ name, size = 22, color }: IconProps): ReactNode {
   const colors = useColors();
-  return <Ionicons aria-hidden name={name} size={size} color={color ?? colors.secondaryText} />;
+  return (
+    <Ionicons
+      aria-hidden
+      name={name}
+      size={size * useViewport().pictureScale}
+      color={color ?? colors.secondaryText}
+    />
+  );
 }

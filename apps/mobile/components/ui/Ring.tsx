@@ -8,12 +8,12 @@ import Animated, {
 } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
 import { useColors } from "@/theme/AppThemeProvider";
-import type { TintName } from "@/theme/palettes";
+import type { Palette } from "@/theme/palettes";
 
 interface RingProps {
   readonly label: string;
   readonly size: number;
-  readonly tint: TintName;
+  readonly tint: keyof Palette["ring"];
   readonly fraction: number;
   readonly initialFraction: number;
   /** How long the arc takes to reach each new `fraction`. */
@@ -65,7 +65,7 @@ export function Ring({
           {fraction > 0 && (
             <AnimatedCircle
               {...circle}
-              stroke={colors.tints[tint].foreground}
+              stroke={colors.ring[tint]}
               strokeLinecap="round"
               strokeDasharray={circumference}
               animatedProps={animatedProps}

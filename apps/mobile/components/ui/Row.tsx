@@ -38,9 +38,11 @@ export function Row({
   trailing,
   children,
 }: RowProps): ReactNode {
-  const { hasLargeText, isNarrow } = useViewport();
+  const { hasLargeText, isNarrow, pictureScale } = useViewport();
   return (
-    <View style={[styles.row, isDense && styles.dense]}>
+    <View
+      style={[styles.row, { paddingVertical: isDense ? spacing.xs : spacing.md * pictureScale }]}
+    >
       {(isLeadingRequired || !(hasLargeText && isNarrow)) && leading}
       <View style={styles.text}>
         <AppText variant="rowTitle" color={titleColor}>
@@ -85,9 +87,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
-    paddingVertical: spacing.md,
   },
-  dense: { paddingVertical: spacing.xs },
+
   text: { flex: 1 },
   stackedStatus: { alignItems: "flex-start", marginTop: spacing.xs },
   extra: { marginTop: spacing.sm },

@@ -12,9 +12,11 @@ interface SearchFieldProps {
   readonly onChangeQuery: (query: string) => void;
 }
 
+const FIELD_HEIGHT = layout.minTouchSize + spacing.xs;
+
 export function SearchField({ label, query, onChangeQuery }: SearchFieldProps): ReactNode {
   const { colors, isDark } = useAppTheme();
-  const { hasLargeText } = useViewport();
+  const { hasLargeText, pictureScale } = useViewport();
   return (
     <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.border }]}>
       <Icon name="search" size={20} />
@@ -29,7 +31,14 @@ export function SearchField({ label, query, onChangeQuery }: SearchFieldProps): 
         enterKeyHint="search"
         keyboardAppearance={isDark ? "dark" : "light"}
         maxFontSizeMultiplier={maxFontScale.text}
-        style={[styles.input, { color: colors.text }]}
+        style={[
+          styles.input,
+          {
+            color: colors.text,
+            fontSize: textVariants.body.fontSize * pictureScale,
+            minHeight: FIELD_HEIGHT * pictureScale,
+          },
+        ]}
       />
       {query !== "" && (
         <IconButton icon="close" label="Clear search" onPress={() => onChangeQuery("")} />
@@ -49,11 +58,10 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: layout.minTouchSize + spacing.xs,
+
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.xs,
     paddingBottom: 0,
     fontFamily: textVariants.body.fontFamily,
-    fontSize: textVariants.body.fontSize,
   },
 });

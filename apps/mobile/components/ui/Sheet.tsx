@@ -13,7 +13,6 @@ interface SheetProps {
   readonly header: ReactNode;
   readonly onSwipeDown: () => void;
   /** Without it, an upward drag is left to any scroll view around the sheet. */
-
   readonly onSwipeUp?: () => void;
   readonly style?: StyleProp<ViewStyle>;
   readonly children: ReactNode;

@@ -31,7 +31,7 @@ export function TintedIcon({
         { width: size, height: size, borderRadius, backgroundColor: background },
       ]}
     >
-      <Icon name={icon} size={Math.round(size * 0.55)} color={foreground} />
+      <Icon name={icon} size={Math.round(phoneSize * 0.55)} color={foreground} />
     </View>
   );
 }

@@ -72,7 +72,8 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: layout.maxColumnWidth,
     // Leaves the header's button in view.
-    paddingHorizontal: layout.minTouchSize + spacing.xs,
+    paddingLeft: layout.minTouchSize + spacing.sm,
+    paddingRight: spacing.md,
     pointerEvents: "none",
   },
 });

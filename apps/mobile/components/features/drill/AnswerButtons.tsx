@@ -6,7 +6,7 @@ import { type DimensionValue, StyleSheet, View } from "react-native";
 import { isTallIllustration } from "@/components/features/table/illustrationShape";
 import { AppText } from "@/components/ui/AppText";
 import { TouchablePanel } from "@/components/ui/Panel";
-import { useAppTheme, useColors } from "@/theme/AppThemeProvider";
+import { useAppTheme } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
 import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
@@ -19,6 +19,8 @@ const CALL_TINTS: Record<string, TintName> = {
   "1S": "blue",
   "1NT": "purple",
 };
+
+const FOUR_COLOR_CALL_TINTS: typeof CALL_TINTS = { ...CALL_TINTS, "1D": "blue", "1S": "neutral" };
 
 const CALL_COLUMN_COUNT = 3;
 const BUTTON_HEIGHT = 56;
@@ -43,7 +45,8 @@ interface AnswerButtonsProps {
 }
 
 export function AnswerButtons({ item, onAnswer }: AnswerButtonsProps): ReactNode {
-  const colors = useColors();
+  const { colors, hasFourColorSuits } = useAppTheme();
+  const callTints = hasFourColorSuits ? FOUR_COLOR_CALL_TINTS : CALL_TINTS;
   const { isTall, isShort, pictureScale } = useViewport();
   const answers: readonly string[] = item.kind === "bid" ? OPENING_CALLS : item.options;
   const fittingColumnCount = useAnswerColumnCount(answers);
@@ -58,7 +61,7 @@ export function AnswerButtons({ item, onAnswer }: AnswerButtonsProps): ReactNode
     <View style={styles.grid}>
       {answers.map((answer) => {
         const label = formatAnswer(item, answer);
-        const tintName = item.kind === "bid" ? CALL_TINTS[answer] : undefined;
+        const tintName = item.kind === "bid" ? callTints[answer] : undefined;
         const tint = tintName && colors.tints[tintName];
         return (
           <TouchablePanel

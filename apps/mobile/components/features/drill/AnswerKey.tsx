@@ -28,13 +28,13 @@ export function AnswerKey({ rows }: { rows: readonly AnswerKeyRow[] }): ReactNod
       <View key={label} accessible style={styles.row}>
         <AppText
           variant="row"
-          isSecondary
+          color={color}
           maxFontSizeMultiplier={maxFontScale.button}
           style={outcome ? { minWidth: LABEL_WIDTH * labelScale } : !isShort && styles.growing}
         >
           {label}
         </AppText>
-        <AppText variant="subheading" style={outcome ? styles.growing : { color }}>
+        <AppText variant="subheading" style={outcome !== undefined && styles.growing}>
           {answer}
         </AppText>
         {outcome !== undefined && (

@@ -37,7 +37,7 @@ export function BidFeedback({
     <FeedbackLayout
       {...feedbackProps}
       compactTable={handView}
-      fullTable={isShort && hasLargeText ? handView : <BidQuestion item={item} showsPoints />}
+      fullTable={isShort && hasLargeText ? handView : <BidQuestion item={item} isAnswered />}
     >
       <ChipGroup>
         <Chip tint="gold" label={`${points} HCP`} />

@@ -11,16 +11,16 @@ import { Compass } from "../table/Compass";
 import { HandView } from "../table/HandView";
 import { SeatMarker } from "../table/SeatMarker";
 import { describeHand } from "../table/spokenTable";
-import { Prompt } from "./Prompt";
+import { AnsweredPrompt, Prompt } from "./Prompt";
 
 const SEAT_ROLES: Partial<Record<Seat, string>> = { N: "Partner", S: "You" };
 
 export function BidQuestion({
   item,
-  showsPoints,
+  isAnswered,
 }: {
   item: BidItem;
-  showsPoints?: boolean;
+  isAnswered?: boolean;
 }): ReactNode {
   const { isShort, isVeryShort, hasLargeText } = useViewport();
   const hand = parseHand(item.hand);
@@ -53,7 +53,11 @@ export function BidQuestion({
         isSecondary
         isCentered
       >{`${auction.dealer === "S" ? "You" : SEAT_NAMES[auction.dealer]} dealt`}</AppText>
-      <Prompt text={item.prompt} isLarge={!hasLargeText} />
+      {isAnswered ? (
+        <AnsweredPrompt text={item.prompt} />
+      ) : (
+        <Prompt text={item.prompt} isLarge={!hasLargeText} />
+      )}
     </View>
   );
 
@@ -73,7 +77,7 @@ export function BidQuestion({
             cards={hand}
             spokenLabel={describeHand("Your hand", hand)}
             scale="large"
-            showsPoints={showsPoints}
+            showsPoints={isAnswered}
           />
         </View>
       </FeltArea>

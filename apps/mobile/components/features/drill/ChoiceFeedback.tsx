@@ -1,14 +1,14 @@
 import type { ChoiceItem } from "@tenace/content";
+import { getQuestionFrame } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
-import { IllustrationTable } from "@/components/features/table/IllustrationTable";
 import {
   hasIllustration,
   isTallIllustration,
   isVeryTallIllustration,
-  omitContextAuction,
 } from "@/components/features/table/illustrationShape";
 import { useViewport } from "@/theme/useViewport";
-import { PromptTable } from "./ChoiceQuestion";
+import { AnsweredDeal } from "./AnsweredDeal";
+import { ChoiceTable, PromptTable } from "./ChoiceTable";
 import { FeedbackLayout, type FeedbackProps } from "./FeedbackLayout";
 import { AnsweredPrompt } from "./Prompt";
 
@@ -19,21 +19,35 @@ function AnsweredIllustration({
   item: ChoiceItem;
   isCompact: boolean;
 }): ReactNode {
-  const { isShort, isWide, hasLargeText } = useViewport();
-  const prompt = <AnsweredPrompt text={item.prompt} />;
-  if (!hasIllustration(item)) return <PromptTable>{prompt}</PromptTable>;
+  const { isShort, isTall, isWide, hasLimitedHeight } = useViewport();
+  const { prompt, diagram, auction } = item;
+  if (diagram)
+    return (
+      <AnsweredDeal
+        heading={prompt}
+        diagram={diagram}
+        auction={auction}
+        frame={getQuestionFrame(diagram)}
+        isCompact={isCompact}
+      />
+    );
+  if (!hasIllustration(item))
+    return (
+      <PromptTable>
+        <AnsweredPrompt text={prompt} />
+      </PromptTable>
+    );
 
   const assertionType = item.assertion?.type;
-  const hasLimitedHeight = isShort || hasLargeText;
-  const isCrowded = hasLimitedHeight
-    ? isTallIllustration(item)
-    : !isWide && isVeryTallIllustration(item);
+  const sharesPhoneScreen = isCompact && !isWide;
+  const fillsTableArea = hasLimitedHeight ? isTallIllustration(item) : isVeryTallIllustration(item);
   return (
     <>
-      {!(isCompact && isCrowded) && prompt}
-      <IllustrationTable
-        illustration={isCompact && hasLimitedHeight ? omitContextAuction(item) : item}
-        isCompact={item.diagram ? isCompact || !isWide : isShort || (isCompact && !isWide)}
+      {!(sharesPhoneScreen && fillsTableArea) && <AnsweredPrompt text={prompt} />}
+      <ChoiceTable
+        item={item}
+        showsContextAuction={!sharesPhoneScreen || (isTall && !hasLimitedHeight)}
+        isCompact={isShort || sharesPhoneScreen}
         showsPoints={assertionType === "highCardPoints" || assertionType === "bidPromise"}
         showsWinningCard={assertionType === "trickWinner" || assertionType === "winningCard"}
       />

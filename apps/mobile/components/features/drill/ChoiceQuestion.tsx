@@ -2,27 +2,24 @@ import { formatCard } from "@tenace/bridge-engine";
 import type { ChoiceItem } from "@tenace/content";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { FeltArea } from "@/components/features/table/FeltArea";
-import { IllustrationTable } from "@/components/features/table/IllustrationTable";
+import type { HandFormat } from "@/components/features/table/DealTable";
 import { hasIllustration, isTallIllustration } from "@/components/features/table/illustrationShape";
-import { spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { useAnswerColumnCount } from "./AnswerButtons";
+import { ChoiceTable, PromptTable } from "./ChoiceTable";
 import { DealQuestion } from "./DealQuestion";
 import { Prompt } from "./Prompt";
 
 const MAX_LARGE_PROMPT_LENGTH = 90;
-/** The screen header, a three-line prompt and two hands of cards. */
-const FULL_DEAL_HEIGHT = 635;
+/** The screen header, a three-line prompt and two hands in each format. */
+const DEAL_HEIGHTS = { cards: 635, panel: 560, row: 430 };
 const OPTION_ROW_HEIGHT = 64;
 
-/** A prompt that has no illustration, on the felt. */
-export function PromptTable({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <FeltArea>
-      <View style={styles.belowRim}>{children}</View>
-    </FeltArea>
-  );
+/** Returns the tallest format that fits in `availableHeight`. */
+function selectHandFormat(availableHeight: number): HandFormat {
+  if (availableHeight >= DEAL_HEIGHTS.cards) return "cards";
+  if (availableHeight >= DEAL_HEIGHTS.panel) return "panel";
+  return availableHeight >= DEAL_HEIGHTS.row ? "row" : "inlineRow";
 }
 
 export function ChoiceQuestion({
@@ -32,7 +29,7 @@ export function ChoiceQuestion({
   item: ChoiceItem;
   onAnswer: (chosen: string) => void;
 }): ReactNode {
-  const { safeHeight } = useViewport();
+  const { safeHeight, pictureScale } = useViewport();
   const optionRowCount = item.options.length / useAnswerColumnCount(item.options);
   if (item.diagram)
     return (
@@ -40,7 +37,9 @@ export function ChoiceQuestion({
         prompt={item.prompt}
         diagram={item.diagram}
         auction={item.auction}
-        isCompact={safeHeight < FULL_DEAL_HEIGHT + optionRowCount * OPTION_ROW_HEIGHT}
+        handFormat={selectHandFormat(
+          safeHeight / pictureScale - optionRowCount * OPTION_ROW_HEIGHT,
+        )}
       />
     );
   if (!hasIllustration(item))
@@ -62,8 +61,8 @@ export function ChoiceQuestion({
           isLarge={!isCompact && item.prompt.length <= MAX_LARGE_PROMPT_LENGTH}
         />
       </View>
-      <IllustrationTable
-        illustration={item}
+      <ChoiceTable
+        item={item}
         isCompact={isCompact}
         onPressCard={areCardsOptions ? (card) => onAnswer(formatCard(card)) : undefined}
       />
@@ -73,9 +72,4 @@ export function ChoiceQuestion({
 
 const styles = StyleSheet.create({
   promptArea: { flexGrow: 1, justifyContent: "center" },
-  belowRim: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: 2 * spacing.xxl,
-    paddingBottom: spacing.xl,
-  },
 });

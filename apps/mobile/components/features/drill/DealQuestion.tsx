@@ -15,6 +15,7 @@ import {
 import { getQuestionFrame, listEarlierTrickFrames, type TableFrame } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import type { HandFormat } from "@/components/features/table/DealTable";
 import { FeltArea } from "@/components/features/table/FeltArea";
 import { describeTrick } from "@/components/features/table/spokenTable";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
@@ -29,8 +30,7 @@ interface DealQuestionProps {
   readonly prompt: string;
   readonly diagram: Diagram;
   readonly auction?: TableAuction;
-  /** Draws each hand as a panel, except one to play from. */
-  readonly isCompact?: boolean;
+  readonly handFormat: HandFormat;
   /** Absent when the question is answered with buttons. */
   readonly onPlayCard?: (card: Card) => void;
 }
@@ -51,28 +51,26 @@ export function DealQuestion({
   prompt,
   diagram,
   auction,
-  isCompact,
+  handFormat,
   onPlayCard,
 }: DealQuestionProps): ReactNode {
   const questionFrame = getQuestionFrame(diagram);
   const frames = [...listEarlierTrickFrames(diagram), questionFrame];
-  const [trickNumber, setTrickNumber] = useState(questionFrame.trickNumber);
+  // Null until the learner uses the timeline.
+  const [trickNumber, setTrickNumber] = useState<number | null>(null);
   const frame = frames.find((candidate) => candidate.trickNumber === trickNumber) ?? questionFrame;
   const choice =
     onPlayCard && frame === questionFrame
       ? { legalCards: getLegalCards(getDiagramPosition(diagram)), onPlayCard }
       : undefined;
-  useAnnouncement(frame === questionFrame ? null : describeTrick(frame.trick));
+  const heading =
+    frame === questionFrame ? prompt : describeEarlierTrick(diagram, frame, questionFrame);
+  useAnnouncement(trickNumber === null ? null : `${describeTrick(frame.trick)}. ${heading}`);
 
   return (
     <>
       <View style={styles.heading}>
-        <Prompt
-          text={
-            frame === questionFrame ? prompt : describeEarlierTrick(diagram, frame, questionFrame)
-          }
-          isLarge={false}
-        />
+        <Prompt text={heading} isLarge={false} />
         <DealStatus diagram={diagram} tally={frame.tally} />
         {auction && (
           <AuctionGrid auction={auction} learnerSeat={getLearnerSeat(diagram)} isAbridged />
@@ -83,7 +81,7 @@ export function DealQuestion({
           diagram={diagram}
           frame={frame}
           choice={choice}
-          isCompact={isCompact}
+          handFormat={handFormat}
           playableSeat={onPlayCard && getSeatToPlay(getDiagramPosition(diagram))}
         />
       </FeltArea>

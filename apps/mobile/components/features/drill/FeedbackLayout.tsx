@@ -56,18 +56,18 @@ export function FeedbackLayout({
 }: FeedbackLayoutProps): ReactNode {
   const { item, grade } = answer;
   const colors = useColors();
-  const { isShort, isVeryShort, isNarrow, hasLargeText } = useViewport();
+  const { isShort, isVeryShort, isNarrow, hasLargeText, hasLimitedHeight } = useViewport();
   const [isExpanded, setIsExpanded] = useState(true);
   const toggleSheet = (): void => setIsExpanded(!isExpanded);
   useAndroidBack(isExpanded, toggleSheet);
-  const hasLimitedHeight = isShort || hasLargeText;
+
   const scrollsTable = isVeryShort || hasLargeText;
   // Large text on a short screen leaves room for the explanation or the table, not both.
   const fitsTable = !(isShort && hasLargeText);
   const fitsLessonInHeader = !hasLargeText && !(isNarrow && tableAction);
   const collapseLabel = hasIllustration(item) ? "View table" : "Question";
   const toggleLabel = isExpanded ? collapseLabel : "Explanation";
-  const isQuestionInView = isExpanded && fitsTable && !hasIllustration(item);
+  const needsToggle = !isExpanded || !fitsTable || hasIllustration(item);
 
   function runTableAction(): void {
     if (hasLimitedHeight) setIsExpanded(false);
@@ -80,7 +80,11 @@ export function FeedbackLayout({
   );
   const header = (
     <View style={styles.header}>
-      <Verdict isCorrect={grade.isCorrect} detail={describeChoice(answer)} />
+      <Verdict
+        takesFocus={isExpanded}
+        isCorrect={grade.isCorrect}
+        detail={describeChoice(answer)}
+      />
       {fitsLessonInHeader && lessonButton}
       {tableAction && (
         <IconButton
@@ -139,7 +143,7 @@ export function FeedbackLayout({
         </>
       )}
       <SheetFooter>
-        {isQuestionInView ? (
+        {!needsToggle ? (
           <AppButton label={nextLabel} onPress={onNext} />
         ) : (
           <ButtonPair

@@ -1,17 +1,12 @@
-import { parseCard } from "@tenace/bridge-engine";
+import { formatCard, parseCard } from "@tenace/bridge-engine";
 import type { PlayItem } from "@tenace/content";
-import { getLearnerSeat } from "@tenace/content";
 import type { ReactNode } from "react";
-import { AuctionGrid } from "@/components/features/table/AuctionGrid";
-import { FeltArea } from "@/components/features/table/FeltArea";
 import { describeTrick } from "@/components/features/table/spokenTable";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { useColors } from "@/theme/AppThemeProvider";
-import { DealStatus } from "../table/DealStatus";
-import { DealTable } from "../table/DealTable";
+import { AnsweredDeal } from "./AnsweredDeal";
 import { FeedbackLayout, type FeedbackProps } from "./FeedbackLayout";
-import { FullTable } from "./FullTable";
-import { AnsweredPrompt } from "./Prompt";
+
 import { TrickTimeline } from "./TrickTimeline";
 import { useReplay } from "./useReplay";
 
@@ -41,29 +36,16 @@ export function PlayFeedback({
   const isTrickComplete = replay.isManual && replay.frame.seatToPlay === null;
   useAnnouncement(isStepping || isTrickComplete ? describeTrick(replay.frame.trick) : null);
 
-  const { prompt, diagram, auction } = item;
-  const question = (
-    <>
-      <AnsweredPrompt text={prompt} />
-      {auction && (
-        <AuctionGrid auction={auction} learnerSeat={getLearnerSeat(diagram)} isAbridged />
-      )}
-    </>
-  );
-  const table = (
-    <>
-      <DealStatus diagram={diagram} tally={replay.frame.tally} />
-      <FeltArea hasTopSeat>
-        <DealTable
-          diagram={diagram}
-          frame={replay.frame}
-          isRevealed
-          isCompact
-          cardOutlines={replay.isQuestionTrick ? cardOutlines : undefined}
-        />
-      </FeltArea>
-    </>
-  );
+  const isSolution = replay.isManual && !isCorrect;
+  const dealProps = {
+    heading: isSolution ? `The solution starts with the ${formatCard(item.answer)}.` : item.prompt,
+    diagram: item.diagram,
+    auction: item.auction,
+    frame: replay.frame,
+    cardOutlines: replay.isQuestionTrick ? cardOutlines : undefined,
+    isRevealed: true,
+    isSolution,
+  };
 
   const timeline = (
     <TrickTimeline
@@ -84,8 +66,8 @@ export function PlayFeedback({
   return (
     <FeedbackLayout
       {...feedbackProps}
-      compactTable={table}
-      fullTable={<FullTable question={question}>{table}</FullTable>}
+      compactTable={<AnsweredDeal {...dealProps} isCompact />}
+      fullTable={<AnsweredDeal {...dealProps} isCompact={false} />}
       tableControls={timeline}
       tableAction={{ ...playbackButton, onPress: replay.togglePlayback }}
     />

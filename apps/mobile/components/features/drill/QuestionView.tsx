@@ -30,7 +30,7 @@ function QuestionTable({ item, onAnswer }: QuestionViewProps): ReactNode {
       prompt={prompt}
       diagram={diagram}
       auction={auction}
-      isCompact={isCrowded && !isShortEnding(diagram)}
+      handFormat={isCrowded && !isShortEnding(diagram) ? "row" : "cards"}
       onPlayCard={onAnswer}
     />
   );

@@ -9,7 +9,7 @@ import {
 import type { ReactNode } from "react";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
-import { Meter, StepMeter } from "@/components/ui/Meter";
+import { StepMeter } from "@/components/ui/Meter";
 import { getRefresherPath } from "@/navigation/paths";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import type { TintName } from "@/theme/palettes";
@@ -28,11 +28,7 @@ interface QuizProps {
   readonly renderSummary: (results: DrillResults) => ReactNode;
 }
 
-const MAX_STEP_COUNT = 20;
-
 function QuizMeter({ drill, itemCount }: { drill: ActiveDrill; itemCount: number }): ReactNode {
-  if (itemCount > MAX_STEP_COUNT)
-    return <Meter fraction={drill.tally.answerCount / itemCount} tint="neutral" />;
   const tints = drill.answers.map(({ grade }): TintName => (grade.isCorrect ? "green" : "red"));
   return (
     <StepMeter

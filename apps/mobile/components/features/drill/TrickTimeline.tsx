@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     justifyContent: "space-between",
     paddingHorizontal: spacing.xs,
+    paddingBottom: spacing.xs,
   },
   dots: { flexDirection: "row" },
   centered: { alignItems: "center", justifyContent: "center" },

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, type TextStyle, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Celebration } from "@/components/ui/Celebration";
 import { Icon } from "@/components/ui/Icon";
@@ -7,28 +7,40 @@ import { useScreenReaderFocus } from "@/components/ui/useScreenReaderFocus";
 import { toSpokenText } from "@/text/spokenText";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 
 const CORRECT = { title: "Correct", icon: "checkmark-circle", tint: "green" } as const;
 const INCORRECT = { title: "Incorrect", icon: "close-circle", tint: "red" } as const;
 const ICON_SIZE = 42;
 
+function useIconIndent(): TextStyle {
+  return { marginLeft: ICON_SIZE * useViewport().pictureScale + spacing.sm };
+}
+
 export function VerdictTitle({ isCorrect }: { isCorrect: boolean }): ReactNode {
   const { title, tint } = isCorrect ? CORRECT : INCORRECT;
   const color = useColors().tints[tint].foreground;
   return (
-    <AppText role="heading" variant="heading" color={color} style={styles.text}>
+    <AppText role="heading" variant="heading" color={color} style={useIconIndent()}>
       {title}
     </AppText>
   );
 }
 
-/** "Correct" or "Incorrect" with a line of detail. It takes the screen reader's focus. */
-export function Verdict({ isCorrect, detail }: { isCorrect: boolean; detail: string }): ReactNode {
+interface VerdictProps {
+  readonly isCorrect: boolean;
+  readonly detail: string;
+  /** Moves the screen reader's focus here. */
+  readonly takesFocus?: boolean;
+}
+
+/** "Correct" or "Incorrect" with a line of detail. */
+export function Verdict({ isCorrect, detail, takesFocus = true }: VerdictProps): ReactNode {
   const { title, icon, tint } = isCorrect ? CORRECT : INCORRECT;
   const color = useColors().tints[tint].foreground;
   return (
     <View
-      ref={useScreenReaderFocus()}
+      ref={useScreenReaderFocus(takesFocus)}
       accessible
       role="group"
       aria-label={toSpokenText(`${title}. ${detail}`)}
@@ -43,7 +55,7 @@ export function Verdict({ isCorrect, detail }: { isCorrect: boolean; detail: str
         variant="detail"
         isSecondary
         maxFontSizeMultiplier={maxFontScale.button}
-        style={styles.text}
+        style={useIconIndent()}
       >
         {detail}
       </AppText>
@@ -54,5 +66,4 @@ export function Verdict({ isCorrect, detail }: { isCorrect: boolean; detail: str
 const styles = StyleSheet.create({
   verdict: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
   icon: { position: "absolute", left: 0 },
-  text: { marginLeft: ICON_SIZE + spacing.sm },
 });

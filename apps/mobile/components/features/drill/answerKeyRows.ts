@@ -1,21 +1,27 @@
 import {
   type Card,
   formatCard,
-  getSuit,
+  formatRank,
+  getRank,
+  getSuitCards,
   isCard,
   parseCard,
+  SUITS,
   sortCards,
 } from "@tenace/bridge-engine";
 import type { Item, PlayItem } from "@tenace/content";
 import { type DrillAnswer, describeCardOutcome, formatAnswer } from "@tenace/learning-engine";
-import { formatHoldings } from "@/text/holdings";
 import type { AnswerKeyRow } from "./AnswerKey";
 
-/** Groups more than two cards by suit, as in "♠A K Q". */
+/** Names each suit once, as in "♠A, K or ♥3". */
 function formatAcceptedCards({ answer, alternativeAnswers }: PlayItem): string {
   const cards = sortCards([answer, ...alternativeAnswers]);
-  if (cards.length <= 2) return cards.map(formatCard).join(" or ");
-  return formatHoldings(cards, [...new Set(cards.map(getSuit))]);
+  const names = SUITS.flatMap((suit) =>
+    getSuitCards(cards, suit).map((card, index) =>
+      index === 0 ? formatCard(card) : formatRank(getRank(card)),
+    ),
+  );
+  return names.join(", ").replace(/, (\S+)$/, " or $1");
 }
 
 /** Returns the row that gives the correct answer after a miss. */

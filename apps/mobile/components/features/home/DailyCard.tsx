@@ -6,7 +6,7 @@ import { Glow } from "@/components/ui/Glow";
 import { Icon } from "@/components/ui/Icon";
 import { TouchablePanel } from "@/components/ui/Panel";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
-import { formatCount } from "@/text/format";
+import { formatCount, formatNumber } from "@/text/format";
 import { useColors } from "@/theme/AppThemeProvider";
 import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
@@ -29,18 +29,19 @@ function describeSession(
   return parts.filter(Boolean).join(" · ");
 }
 
-export function DailyCard({
-  session,
-  isDone,
-}: {
-  session: DailySession;
-  isDone: boolean;
-}): ReactNode {
+interface DailyCardProps {
+  readonly session: DailySession;
+  readonly isDone: boolean;
+  /** Every due item, including those that do not fit in `session`. */
+  readonly dueCount: number;
+}
+
+export function DailyCard({ session, isDone, dueCount }: DailyCardProps): ReactNode {
   const { hero, cardFace, cardInk } = useColors();
   const { openPath } = useAppNavigation();
   const { columnWidth, pictureScale, isNarrow, hasLargeText } = useViewport();
   const description = isDone
-    ? `Done for today · ${session.dueCount} due`
+    ? `Done for today${dueCount > 0 ? `\n${formatNumber(dueCount)} still due` : ""}`
     : describeSession(session, !isNarrow);
   return (
     <TouchablePanel
@@ -54,7 +55,9 @@ export function DailyCard({
           Daily session
         </AppText>
         <View style={styles.description}>
-          {isDone && <Icon name="checkmark-circle" size={18} color={hero.secondaryText} />}
+          {isDone && !hasLargeText && (
+            <Icon name="checkmark-circle" size={18} color={hero.secondaryText} />
+          )}
           <AppText variant="detail" color={hero.secondaryText} style={styles.shrinking}>
             {description}
           </AppText>
@@ -94,7 +97,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   text: { flex: 1, alignItems: "flex-start" },
-  description: { maxWidth: "100%", flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  description: { maxWidth: "100%", flexDirection: "row", gap: spacing.xs },
   shrinking: { flexShrink: 1 },
   start: {
     minHeight: layout.minTouchSize,

@@ -47,6 +47,8 @@ export function HomeScreen(): ReactNode {
   const progress = useProgress();
   const today = useToday();
   const hasPlus = useHasPlus();
+  const session = buildDailySession(progress, today, hasPlus);
+  const dueCount = getReviewQueue(progress, today, hasPlus).dueEntries.length;
   return (
     <Screen>
       <View style={styles.header}>
@@ -67,8 +69,9 @@ export function HomeScreen(): ReactNode {
       </View>
       <ScreenBody gap={spacing.sm}>
         <DailyCard
-          session={buildDailySession(progress, today, hasPlus)}
-          isDone={isDailyPracticeDone(progress, today)}
+          session={session}
+          isDone={isDailyPracticeDone(progress, today, session)}
+          dueCount={dueCount}
         />
         <View style={styles.rooms}>
           {listRooms("free").map((room) => (
@@ -80,10 +83,7 @@ export function HomeScreen(): ReactNode {
             />
           ))}
         </View>
-        <PlusTiles
-          hasPlus={hasPlus}
-          dueCount={getReviewQueue(progress, today, hasPlus).dueEntries.length}
-        />
+        <PlusTiles hasPlus={hasPlus} dueCount={dueCount} />
       </ScreenBody>
     </Screen>
   );

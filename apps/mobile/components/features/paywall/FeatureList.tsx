@@ -6,7 +6,7 @@ import { spacing } from "@/theme/tokens";
 import { PLUS_FEATURES } from "./plusFeatures";
 
 const FEATURE_SUMMARY =
-  "Endless hands, mistake review, the 90-second challenge, extra sets and three Advanced\u00a0Tables.";
+  "Plus adds endless hands, mistake review, the 90-second challenge, extra sets and three Advanced\u00a0Tables.";
 
 interface FeatureListProps {
   readonly isDense: boolean;
@@ -15,8 +15,7 @@ interface FeatureListProps {
 }
 
 export function FeatureList({ isDense, isSummarized }: FeatureListProps): ReactNode {
-  if (isSummarized)
-    return <AppText variant={isDense ? "detail" : "body"}>{FEATURE_SUMMARY}</AppText>;
+  if (isSummarized) return <AppText variant="detail">{FEATURE_SUMMARY}</AppText>;
   return (
     <View style={styles.list}>
       {Object.values(PLUS_FEATURES).map(({ icon, tint, benefit }) => (

@@ -14,24 +14,18 @@ import { useOpenTerms } from "./useOpenTerms";
 
 interface PaywallLayoutProps {
   readonly isSubscriber: boolean;
-  /** Shortens the feature list, so that a notice does not push a plan out of view. */
-  readonly hasNotice: boolean;
+
   readonly plans: ReactNode;
   /** The purchase button and its terms. With large text they scroll with the plans. */
   readonly children: ReactNode;
 }
 
-export function PaywallLayout({
-  isSubscriber,
-  hasNotice,
-  plans,
-  children,
-}: PaywallLayoutProps): ReactNode {
+export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutProps): ReactNode {
   const colors = useColors();
   const { openPath } = useAppNavigation();
   const { isTall, isShort, isVeryShort, isWide, hasLargeText } = useViewport();
   const openTerms = useOpenTerms();
-  const showsIntroduction = hasLargeText || !(isVeryShort && (hasNotice || isSubscriber));
+
   const footer = (
     <>
       {children}
@@ -43,28 +37,27 @@ export function PaywallLayout({
   );
   return (
     <>
-      <HintedScrollView fadeColor={colors.page} style={styles.fill} contentStyle={styles.body}>
+      <HintedScrollView
+        fadeColor={colors.page}
+        style={styles.fill}
+        contentStyle={[styles.body, isWide && styles.wideBody]}
+      >
         <View style={styles.heading}>
           <View style={styles.fill}>
             <AppText role="heading" variant="title">
               Tenace Plus
             </AppText>
-            {showsIntroduction && (
+            {!(isSubscriber && isVeryShort) && (
               <AppText variant="row" isSecondary>
                 {isSubscriber ? "Change your plan." : "The four rooms stay free."}
               </AppText>
             )}
           </View>
           {!hasLargeText && !isVeryShort && (
-            <CardFan cards={["SA", "SQ"]} cardWidth={isWide ? 90 : 52} />
+            <CardFan cards={["SA", "SQ"]} cardWidth={isWide ? 120 : 52} />
           )}
         </View>
-        {showsIntroduction && !isSubscriber && (
-          <FeatureList
-            isDense={!isTall || (hasNotice && !isWide)}
-            isSummarized={!hasLargeText && (isShort || (hasNotice && !isTall))}
-          />
-        )}
+        {!isSubscriber && <FeatureList isDense={!isTall} isSummarized={!hasLargeText && isShort} />}
         {plans}
         {hasLargeText && footer}
       </HintedScrollView>
@@ -81,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.pageMargin,
     paddingBottom: spacing.sm,
   },
+  wideBody: { gap: spacing.lg, paddingBottom: spacing.xl },
   heading: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
   links: {
     flexDirection: "row",

@@ -8,13 +8,13 @@ import { Screen } from "@/components/layout/Screen";
 import { AppButton } from "@/components/ui/AppButton";
 import { Glow } from "@/components/ui/Glow";
 import { IconButton } from "@/components/ui/IconButton";
-import { Notice } from "@/components/ui/Notice";
 import { TextButton } from "@/components/ui/TextButton";
 import { useToast } from "@/components/ui/Toast";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useColors } from "@/theme/AppThemeProvider";
-import { layout, spacing } from "@/theme/tokens";
+import { spacing } from "@/theme/tokens";
 import { PlanPicker } from "./PlanPicker";
+import { StoreFailureSheet } from "./StoreFailureSheet";
 import { STORE_NOTICES } from "./storeNotices";
 
 /**
@@ -32,7 +32,7 @@ export function PaywallScreen({ nextPath }: { nextPath: string | undefined }): R
     hasPlus && !nextPath && product !== "lifetime" ? product : null,
   );
   const storeActions = useStoreActions();
-  const { runAction, pendingKind, latestKind, outcome } = storeActions;
+  const { runAction, pendingKind, latestKind, outcome, clearOutcome } = storeActions;
 
   const hasRedundantSubscription = currentProductId !== null && product === "lifetime";
   const isFinished = currentProductId
@@ -47,7 +47,11 @@ export function PaywallScreen({ nextPath }: { nextPath: string | undefined }): R
     if (isFinished && isFocused) leavePaywall();
   }, [isFinished, isFocused]);
 
-  const notice = outcome && <Notice {...STORE_NOTICES[outcome]} />;
+  useEffect(() => {
+    if (outcome === "Cancelled") setToast(STORE_NOTICES.Cancelled);
+  }, [outcome, setToast]);
+
+  const failureSheet = <StoreFailureSheet outcome={outcome} onClose={clearOutcome} />;
   if (hasRedundantSubscription) {
     return (
       <MessageScreen
@@ -56,7 +60,7 @@ export function PaywallScreen({ nextPath }: { nextPath: string | undefined }): R
         title="Plus is yours for life"
         detail="Your subscription renews until you cancel it. You no longer need it, so cancel it in your store account."
       >
-        {latestKind === "manage" && notice}
+        {failureSheet}
         <AppButton
           label="Manage subscription"
           isBusy={pendingKind === "manage"}
@@ -96,12 +100,9 @@ export function PaywallScreen({ nextPath }: { nextPath: string | undefined }): R
           onPress={() => runAction({ kind: "restore" })}
         />
       </View>
-      {latestKind === "restore" && <View style={styles.restoreNotice}>{notice}</View>}
-      <PlanPicker
-        {...storeActions}
-        currentProductId={currentProductId}
-        notice={latestKind !== "restore" && notice}
-      />
+
+      <PlanPicker {...storeActions} currentProductId={currentProductId} />
+      {failureSheet}
     </Screen>
   );
 }
@@ -114,5 +115,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xs,
     paddingRight: spacing.sm,
   },
-  restoreNotice: { paddingHorizontal: layout.pageMargin },
 });

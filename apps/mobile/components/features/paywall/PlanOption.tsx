@@ -6,7 +6,8 @@ import { Icon } from "@/components/ui/Icon";
 import { TouchablePanel } from "@/components/ui/Panel";
 import { Row } from "@/components/ui/Row";
 import { useColors } from "@/theme/AppThemeProvider";
-import { spacing } from "@/theme/tokens";
+import { maxFontScale, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { describePlanOffer, formatPlanPrice, PLAN_NAMES } from "./planText";
 
 interface PlanOptionProps {
@@ -25,6 +26,7 @@ export function PlanOption({
   onSelect,
 }: PlanOptionProps): ReactNode {
   const { gold } = useColors().tints;
+  const { isTall } = useViewport();
   const name = PLAN_NAMES[product.id];
   const price = formatPlanPrice(product);
   const detail = isCurrent ? "Current plan" : describePlanOffer(product);
@@ -41,7 +43,7 @@ export function PlanOption({
       ]}
     >
       <Row
-        isDense
+        isDense={!isTall}
         isLeadingRequired
         title={name}
         detail={detail}
@@ -52,7 +54,11 @@ export function PlanOption({
             <Icon name={isCurrent ? "ribbon-outline" : "ellipse-outline"} />
           )
         }
-        status={<AppText variant="button">{price}</AppText>}
+        status={
+          <AppText variant="button" maxFontSizeMultiplier={maxFontScale.button}>
+            {price}
+          </AppText>
+        }
       />
     </TouchablePanel>
   );

@@ -8,6 +8,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
 import { TextButton } from "@/components/ui/TextButton";
 import { useServices } from "@/services/services";
+import { spacing } from "@/theme/tokens";
 import { PaywallLayout } from "./PaywallLayout";
 import { PlanOption } from "./PlanOption";
 import { PriceStatus } from "./PriceStatus";
@@ -16,17 +17,13 @@ import { describePlanTerms } from "./planText";
 interface PlanPickerProps extends StoreActions {
   /** The subscription that the learner already has. */
   readonly currentProductId: ProductId | null;
-  /** Shown just above the purchase button. */
-  readonly notice: ReactNode;
 }
 
 /** The plans at the store's prices, and the button that buys the selected one. */
 export function PlanPicker({
   currentProductId,
-  notice,
   runAction,
   pendingKind,
-  outcome,
 }: PlanPickerProps): ReactNode {
   const { billing } = useServices();
   const {
@@ -40,11 +37,7 @@ export function PlanPicker({
 
   if (!products) {
     return (
-      <PaywallLayout
-        isSubscriber={isSubscriber}
-        hasNotice={outcome !== null}
-        plans={<PriceStatus isLoading={isFetching} />}
-      >
+      <PaywallLayout isSubscriber={isSubscriber} plans={<PriceStatus isLoading={isFetching} />}>
         <AppButton
           label={isFetching ? "Subscribe" : "Try again"}
           isDisabled={isFetching}
@@ -71,13 +64,13 @@ export function PlanPicker({
   ));
   const leavesSubscription = isLifetimeSelected && isSubscriber;
   return (
-    <PaywallLayout isSubscriber={isSubscriber} hasNotice={outcome !== null} plans={plans}>
+    <PaywallLayout isSubscriber={isSubscriber} plans={plans}>
       {leavesSubscription && (
-        <View>
+        <View style={{ marginBottom: -spacing.sm }}>
           <Notice
             icon="information-circle"
             tint="blue"
-            message="Your subscription still renews until you cancel it."
+            message="Your current plan still renews until you cancel it."
           />
           <TextButton
             label="Manage subscription"
@@ -86,7 +79,7 @@ export function PlanPicker({
           />
         </View>
       )}
-      {notice}
+
       {selectedProduct && (
         <>
           <AppButton

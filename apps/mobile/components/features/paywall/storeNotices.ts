@@ -12,7 +12,7 @@ export const STORE_NOTICES: Record<StoreOutcome, NoticeContent> = {
   Cancelled: {
     icon: "information-circle",
     tint: "blue",
-    message: "Cancelled. You have not been charged.",
+    message: "Canceled. You have not been charged.",
   },
   Pending: {
     icon: "hourglass-outline",

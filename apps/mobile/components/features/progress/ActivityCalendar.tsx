@@ -16,8 +16,8 @@ import type { Palette, Tint } from "@/theme/palettes";
 import { maxFontScale, radius, spacing } from "@/theme/tokens";
 
 const WEEK_COUNT = 5;
-const MEDIUM_ANSWER_COUNT = 11;
-const HIGH_ANSWER_COUNT = 25;
+const MEDIUM_ANSWER_COUNT = 10;
+const HIGH_ANSWER_COUNT = 20;
 
 function getActivityTint({ answerCount, isMarked }: DayTotal, colors: Palette): Tint | null {
   if (answerCount >= HIGH_ANSWER_COUNT) return colors.activity.high;
@@ -90,6 +90,11 @@ export function ActivityCalendar({
           <CalendarDay key={total.day} total={total} today={today} />
         ))}
       </View>
+      <AppText
+        variant="detail"
+        isSecondary
+        isCentered
+      >{`${formatMonthAndDay(totals[0]?.day ?? today)} to ${formatMonthAndDay(today)}`}</AppText>
     </Panel>
   );
 }

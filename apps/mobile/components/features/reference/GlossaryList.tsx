@@ -60,8 +60,7 @@ const styles = StyleSheet.create({
   page: { flex: 1 },
   search: {
     paddingHorizontal: layout.pageMargin,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
   },
   list: { flexGrow: 1, paddingHorizontal: layout.pageMargin },
 });

@@ -9,6 +9,7 @@ import { useToday } from "@/services/services";
 import { formatNumber, formatWeekday } from "@/text/format";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 
 const DAY_SIZE = 32;
 
@@ -16,6 +17,7 @@ const DAY_SIZE = 32;
 export function StreakWeek(): ReactNode {
   const colors = useColors();
   const progress = useProgress();
+  const size = Math.round(DAY_SIZE * useViewport().pictureScale);
   const today = useToday();
   return (
     <Panel>
@@ -35,7 +37,10 @@ export function StreakWeek(): ReactNode {
               <TintedIcon icon="flame" tint="orange" size={DAY_SIZE} isRound />
             ) : (
               <View
-                style={[styles.unmarked, { backgroundColor: colors.tints.neutral.background }]}
+                style={[
+                  styles.unmarked,
+                  { width: size, height: size, backgroundColor: colors.tints.neutral.background },
+                ]}
               />
             )}
             <AppText
@@ -55,5 +60,5 @@ export function StreakWeek(): ReactNode {
 const styles = StyleSheet.create({
   week: { flexDirection: "row", justifyContent: "space-between" },
   day: { alignItems: "center", gap: spacing.xs },
-  unmarked: { width: DAY_SIZE, height: DAY_SIZE, borderRadius: radius.round },
+  unmarked: { borderRadius: radius.round },
 });

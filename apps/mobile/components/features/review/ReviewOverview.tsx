@@ -60,7 +60,7 @@ export function ReviewOverview({ roundItemCount, onStart }: ReviewOverviewProps)
         {hasDueItems && <DueItemList entries={dueEntries} />}
         {hasDueItems && upcomingEntries.length === 0 && (
           <AppText variant="row" isSecondary isCentered>
-            Nothing else is scheduled.
+            Nothing is scheduled for later days.
           </AppText>
         )}
       </ScreenBody>

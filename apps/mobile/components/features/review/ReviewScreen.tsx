@@ -12,8 +12,10 @@ const ROUND_ITEM_COUNT = 10;
 /** Only the overview is gated, so that a lapse does not interrupt a round in progress. */
 export function ReviewScreen(): ReactNode {
   const [itemKeys, setItemKeys] = useState<readonly string[] | null>(null);
+  const [roundIndex, setRoundIndex] = useState(0);
 
   function startRound(dueEntries: readonly ReviewEntry[]): void {
+    setRoundIndex(roundIndex + 1);
     setItemKeys(dueEntries.slice(0, ROUND_ITEM_COUNT).map(({ itemKey }) => itemKey));
   }
 
@@ -26,7 +28,7 @@ export function ReviewScreen(): ReactNode {
   }
   return (
     <Quiz
-      key={itemKeys.join()}
+      key={roundIndex}
       title={PLUS_FEATURES.review.title}
       mode="review"
       itemKeys={itemKeys}

@@ -1,11 +1,13 @@
 import type { Lesson } from "@tenace/content";
 import type { LessonProgress } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
+import { isGoodScore } from "@/components/features/results/ScoreHero";
 import { Chip } from "@/components/ui/Chip";
 import { TouchableRow } from "@/components/ui/Row";
 import { type IconAppearance, TintedIcon } from "@/components/ui/TintedIcon";
 import { formatCount } from "@/text/format";
 import { joinWords } from "@/text/lineBreaks";
+import type { TintName } from "@/theme/palettes";
 import { useViewport } from "@/theme/useViewport";
 
 interface LessonState {
@@ -16,6 +18,7 @@ interface LessonState {
 }
 
 interface LessonStatus extends IconAppearance {
+  readonly chipTint?: TintName;
   readonly chipLabel?: string;
   readonly spokenStatus?: string;
 }
@@ -37,6 +40,9 @@ function getLessonStatus({ lesson, lessonProgress, isNext, isLocked }: LessonSta
   return {
     icon: "checkmark",
     tint: "green",
+    chipTint: isGoodScore({ answerCount: itemCount, correctCount: lessonProgress.bestScore })
+      ? "green"
+      : "neutral",
     chipLabel: `${lessonProgress.bestScore}/${itemCount}`,
     spokenStatus: `best score ${lessonProgress.bestScore} of ${itemCount}`,
   };
@@ -44,15 +50,16 @@ function getLessonStatus({ lesson, lessonProgress, isNext, isLocked }: LessonSta
 
 export function LessonRow({ onPress, ...state }: LessonState & { onPress: () => void }): ReactNode {
   const { title, items, coachingCards = [] } = state.lesson.loadPack();
-  const { icon, tint, chipLabel, spokenStatus } = getLessonStatus(state);
+  const { icon, tint, chipTint = tint, chipLabel, spokenStatus } = getLessonStatus(state);
   const { hasLargeText, isNarrow } = useViewport();
   // The row omits its icon at this size, so a chip shows completion instead.
   const statusLabel =
     chipLabel ?? (hasLargeText && isNarrow && state.lessonProgress?.completed && "Done");
+  const separator = hasLargeText ? "\n" : " · ";
   const detail =
     state.lesson.kind === "cards"
-      ? `Coaching cards · ${joinWords(formatCount(coachingCards.length, "card"))}`
-      : `Quiz · ${joinWords(formatCount(items.length, "question"))}`;
+      ? `Coaching cards${separator}${joinWords(formatCount(coachingCards.length, "card"))}`
+      : `Quiz${separator}${joinWords(formatCount(items.length, "question"))}`;
   return (
     <TouchableRow
       title={title}
@@ -60,7 +67,7 @@ export function LessonRow({ onPress, ...state }: LessonState & { onPress: () => 
       spokenStatus={spokenStatus}
       onPress={onPress}
       leading={<TintedIcon icon={icon} tint={tint} size={34} isRound />}
-      status={statusLabel && <Chip label={statusLabel} tint={tint} />}
+      status={statusLabel && <Chip label={statusLabel} tint={chipTint} />}
     />
   );
 }

@@ -15,6 +15,7 @@ import { getLessonPath } from "@/navigation/paths";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useProgress } from "@/progress/useProgress";
 import { formatCount } from "@/text/format";
+import { spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { LessonRow } from "./LessonRow";
 import { ROOM_APPEARANCES } from "./roomAppearance";
@@ -45,7 +46,7 @@ export function RoomScreen({ room }: { room: Room }): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={room.title} onBack={goBack} />
-      <ScreenBody reachesBottomEdge>
+      <ScreenBody reachesBottomEdge={!nextLesson}>
         <Row
           title={room.goal}
           detail={`${completedCount} of ${formatCount(lessonCount, "lesson")}`}
@@ -66,9 +67,9 @@ export function RoomScreen({ room }: { room: Room }): ReactNode {
         <ScreenFooter>
           {completedCount > 0 && !hasLargeText && (
             <AppText
-              variant="row"
-              isSecondary
+              variant="rowTitle"
               isCentered
+              style={{ marginTop: spacing.sm }}
             >{`Up next: ${nextLesson.loadPack().title}`}</AppText>
           )}
           <AppButton

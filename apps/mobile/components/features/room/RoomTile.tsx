@@ -35,7 +35,7 @@ export function RoomTile({ room, progress, style }: RoomTileProps): ReactNode {
         <TintedIcon {...appearance} />
         <AppText variant="row" isSecondary>{`${percent}%`}</AppText>
       </View>
-      <View>
+      <View style={styles.text}>
         <AppText variant={isNarrow ? "rowTitle" : "subheading"}>{room.title}</AppText>
         <AppText variant="detail" isSecondary>
           {room.subtitle}
@@ -52,7 +52,8 @@ export function RoomTile({ room, progress, style }: RoomTileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { justifyContent: "space-evenly", gap: spacing.sm, padding: spacing.md },
-  wideTile: { paddingHorizontal: spacing.lg },
+  tile: { gap: spacing.sm, padding: spacing.md },
+  wideTile: { padding: spacing.lg },
+  text: { flexGrow: 1 },
   topRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 });

@@ -81,7 +81,7 @@ export function DisplaySections(): ReactNode {
         <SwitchRow
           name="hasFourColorSuits"
           title="Four-color suits"
-          detail="Orange diamonds and green clubs"
+          detail="Blue diamonds and green clubs"
         />
         <SwitchRow name="hasHaptics" title="Haptics" detail="A gentle buzz when you answer" />
       </RowSection>

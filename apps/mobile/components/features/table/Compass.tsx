@@ -52,6 +52,7 @@ export function Compass({
 }
 
 const styles = StyleSheet.create({
+  // Without "stretch", Yoga lets the spacers grow to the height of the screen.
   compass: { alignSelf: "stretch", alignItems: "center" },
   spacer: { flexGrow: 2 },
   endSpacer: { flexGrow: 1 },

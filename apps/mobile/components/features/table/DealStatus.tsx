@@ -16,12 +16,20 @@ import { useTableMetrics } from "./tableMetrics";
 const ROW_WIDTH = 360;
 const SHORT_ROW_WIDTH = 320;
 
+interface DealStatusProps {
+  readonly diagram: Diagram;
+  readonly tally: TrickTally;
+  /** Shows "Solution" in place of the trump suit, which the contract also gives. */
+  readonly isSolution?: boolean;
+}
+
 /** The contract, the trump suit and the tricks won, from the learner's side. */
-export function DealStatus({ diagram, tally }: { diagram: Diagram; tally: TrickTally }): ReactNode {
+export function DealStatus({ diagram, tally, isSolution }: DealStatusProps): ReactNode {
   const { tableWidth } = useTableMetrics();
   const maxScale = Math.max(1, Math.min(tableWidth / SHORT_ROW_WIDTH, maxFontScale.grid));
   const isNarrow = tableWidth < ROW_WIDTH * Math.min(useAppTheme().fontScale, maxScale);
   const trump = getTrumpSuit(diagram.contract);
+  const trumpLabel = trump ? `Trump ${SUIT_SYMBOLS[trump]}` : "No trump";
   const { declarerTrickCount, defenderTrickCount } = tally;
   const [ownCount, opposingCount] = isSameSide(getLearnerSeat(diagram), diagram.declarer)
     ? [declarerTrickCount, defenderTrickCount]
@@ -35,8 +43,8 @@ export function DealStatus({ diagram, tally }: { diagram: Diagram; tally: TrickT
       />
       <Chip
         maxFontSizeMultiplier={maxScale}
-        tint="gold"
-        label={trump ? `Trump ${SUIT_SYMBOLS[trump]}` : "No trump"}
+        tint={isSolution ? "blue" : "gold"}
+        label={isSolution ? "Solution" : trumpLabel}
       />
       <Chip
         maxFontSizeMultiplier={maxScale}

@@ -4,6 +4,7 @@ import {
   getWinningCard,
   parsePartialHand,
   SEAT_NAMES,
+  SEATS,
   type Seat,
 } from "@tenace/bridge-engine";
 import { type Diagram, getLearnerSeat, isOpeningLead } from "@tenace/content";
@@ -12,8 +13,8 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
 import { useViewport } from "@/theme/useViewport";
-import { Compass, getEdgeSeat, isSideEdge, type TableEdge } from "./Compass";
-import { RowHandPanel, SideHandPanel } from "./HandPanel";
+import { Compass, getEdgeSeat, type TableEdge } from "./Compass";
+import { HandPanel, HandRow } from "./HandPanel";
 import { HandView } from "./HandView";
 import { isShortEnding } from "./illustrationShape";
 import { Nameplate } from "./Nameplate";
@@ -21,18 +22,21 @@ import { type CardChoice, PlayableHand } from "./PlayableHand";
 import { SeatMarker } from "./SeatMarker";
 import { describeHand } from "./spokenTable";
 import { type CardOutlines, TrickView } from "./TrickView";
-import { useSidePanelLayout } from "./tableMetrics";
+import { usePanelLayout } from "./tableMetrics";
 
-interface DealTableProps {
+/** From the tallest: cards, a suit on each line, a row under its label, or a row beside it. */
+export type HandFormat = "cards" | "panel" | "row" | "inlineRow";
+
+export interface DealTableProps {
   readonly diagram: Diagram;
   readonly frame: TableFrame;
   /** Makes the hand of `frame.seatToPlay` playable. */
   readonly choice?: CardChoice;
   /** Turns all four hands face up. */
   readonly isRevealed?: boolean;
-  /** Draws the top and bottom hands as panels too. */
-  readonly isCompact?: boolean;
-  /** A hand that stays as cards when `isCompact`. */
+  /** How the top and bottom hands are drawn. A side hand is always a panel. */
+  readonly handFormat: HandFormat;
+  /** A hand that is drawn as cards in every `handFormat`. */
   readonly playableSeat?: Seat;
   readonly cardOutlines?: CardOutlines;
 }
@@ -50,27 +54,25 @@ export function DealTable({
   frame,
   choice,
   isRevealed = false,
-  isCompact = false,
+  handFormat,
   playableSeat,
   cardOutlines,
 }: DealTableProps): ReactNode {
   const colors = useColors();
-  const { isTall, isShort, isVeryShort } = useViewport();
-  const handScale = isShortEnding(diagram) && !isCompact ? "large" : "medium";
+  const { isShort, isVeryShort } = useViewport();
+  const handScale = isShortEnding(diagram) && handFormat === "cards" ? "large" : "medium";
   const learnerSeat = getLearnerSeat(diagram);
   const isFaceUp = (seat: Seat): boolean => isRevealed || diagram.visibleSeats.includes(seat);
-  const sideSeats = [getEdgeSeat(learnerSeat, "left"), getEdgeSeat(learnerSeat, "right")].filter(
-    isFaceUp,
+  const sideSeats = [getEdgeSeat(learnerSeat, "left"), getEdgeSeat(learnerSeat, "right")];
+  const panelSeats = (handFormat === "panel" ? SEATS : sideSeats).filter(isFaceUp);
+  const hasPanel = panelSeats.length > 0;
+  const panelLayout = usePanelLayout(
+    panelSeats.map((seat) => parsePartialHand(diagram.deal[seat])),
   );
-  const hasSidePanel = sideSeats.length > 0;
-  const sidePanelLayout = useSidePanelLayout(
-    sideSeats.map((seat) => parsePartialHand(diagram.deal[seat])),
-  );
-  const hasInlineLabels = isRevealed ? !isTall : isVeryShort && !playableSeat;
 
   function renderSeat(seat: Seat, edge: TableEdge): ReactNode {
     const role = getSeatRole(seat, learnerSeat, diagram.declarer);
-    if (!isFaceUp(seat) && edge === "top" && isVeryShort && hasSidePanel) return null;
+    if (!isFaceUp(seat) && edge === "top" && isVeryShort && hasPanel) return null;
     if (!isFaceUp(seat))
       return (
         <SeatMarker
@@ -83,20 +85,20 @@ export function DealTable({
 
     const hand = frame.hands[seat];
     const label = role ? `${SEAT_NAMES[seat]} · ${role}` : SEAT_NAMES[seat];
-    if (isSideEdge(edge))
+    if (panelSeats.includes(seat))
       return (
-        <SideHandPanel
-          {...sidePanelLayout}
-          label={role === "Dummy" ? `Dummy (${seat})` : SEAT_NAMES[seat]}
+        <HandPanel
+          {...panelLayout}
+          label={role === "Dummy" || role === "You" ? `${role} (${seat})` : SEAT_NAMES[seat]}
           spokenLabel={label}
           hand={hand}
         />
       );
-    if (isCompact && seat !== playableSeat)
+    if (handFormat !== "cards" && seat !== playableSeat)
       return (
-        <RowHandPanel
-          label={hasInlineLabels ? seat : label}
-          isLabelInline={hasInlineLabels}
+        <HandRow
+          label={handFormat === "inlineRow" ? seat : label}
+          isLabelInline={handFormat === "inlineRow"}
           spokenLabel={label}
           hand={hand}
         />
@@ -129,7 +131,7 @@ export function DealTable({
       {(choice || isRevealed || frame.trick.cards.length > 0) && (
         <TrickView
           trick={frame.trick}
-          scale={hasSidePanel || isShort ? "small" : handScale}
+          scale={hasPanel || isShort ? "small" : handScale}
           bottomSeat={learnerSeat}
           pendingSeat={frame.seatToPlay}
           cardOutlines={cardOutlines ?? winnerOutline}

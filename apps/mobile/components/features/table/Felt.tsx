@@ -13,7 +13,7 @@ const ARCH_LENGTH = 3000;
 /** The arched felt behind a table. It fills its parent and fades into the page at the bottom. */
 export const Felt = memo(function Felt(): ReactNode {
   const { felt, page } = useColors();
-  const { columnWidth, isWide } = useViewport();
+  const { columnWidth, isWide, pictureScale } = useViewport();
   const fillId = useId();
 
   const centerX = columnWidth / 2;
@@ -22,7 +22,10 @@ export const Felt = memo(function Felt(): ReactNode {
   const centerY = archRadius + RIM_WIDTH / 2;
   const arch = `M ${centerX - archRadius} ${ARCH_LENGTH} V ${centerY} a ${archRadius} ${archRadius} 0 0 1 ${2 * archRadius} 0 V ${ARCH_LENGTH}`;
   return (
-    <View aria-hidden style={styles.frame}>
+    <View
+      aria-hidden
+      style={[styles.frame, { top: (SEAT_MARKER_SIZE * pictureScale - RIM_WIDTH) / 2 }]}
+    >
       <Svg width="100%" height="100%">
         <Defs>
           <RadialGradient
@@ -52,7 +55,7 @@ export const Felt = memo(function Felt(): ReactNode {
 const styles = StyleSheet.create({
   frame: {
     position: "absolute",
-    top: (SEAT_MARKER_SIZE - RIM_WIDTH) / 2,
+
     right: 0,
     bottom: 0,
     left: 0,

@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { formatRanks } from "@/text/holdings";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing, textVariants } from "@/theme/tokens";
-import type { SidePanelLayout } from "./sidePanelLayout";
+import type { PanelLayout } from "./panelLayout";
 import { describeHand } from "./spokenTable";
 import { useTableMetrics } from "./tableMetrics";
 
@@ -41,13 +41,13 @@ function HandFrame({
   );
 }
 
-/** A face-up hand at the side of the table, one suit a line. */
-export function SideHandPanel({
+/** A face-up hand, one suit a line. */
+export function HandPanel({
   label,
   width,
   fontSize,
   ...frameProps
-}: HandPanelProps & SidePanelLayout): ReactNode {
+}: HandPanelProps & PanelLayout): ReactNode {
   const labelScale = Math.max(1, fontSize / textVariants.rowTitle.fontSize);
   return (
     <HandFrame {...frameProps} style={{ minWidth: width }}>
@@ -69,7 +69,7 @@ export function SideHandPanel({
 }
 
 /** A face-up hand with its suits in a row. `isLabelInline` puts a short label in that row too. */
-export function RowHandPanel({
+export function HandRow({
   label,
   isLabelInline,
   ...frameProps

@@ -1,10 +1,17 @@
-import { type Card, describeCard, getWinningCard, parseHand } from "@tenace/bridge-engine";
+import {
+  type Card,
+  describeCard,
+  getWinningCard,
+  parseHand,
+  type Seat,
+} from "@tenace/bridge-engine";
 import { type Diagram, getLearnerSeat, type Illustration } from "@tenace/content";
 import { getQuestionFrame } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
 import { spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { AuctionGrid } from "./AuctionGrid";
 import { BoardScoresView } from "./BoardScoresView";
 import { Compass } from "./Compass";
@@ -21,18 +28,21 @@ export interface IllustrationViewProps {
   readonly illustration: Illustration;
   /** Uses less height, for a table that shares the screen with a long text. */
   readonly isCompact?: boolean;
+  /** Defaults to the seat of any deal or hand in `illustration`. */
+  readonly learnerSeat?: Seat;
   readonly showsPoints?: boolean;
   readonly showsWinningCard?: boolean;
   /** Makes `illustration.cards` pressable. */
   readonly onPressCard?: (card: Card) => void;
 }
 
-function StaticDeal({ diagram, isCompact }: { diagram: Diagram; isCompact: boolean }): ReactNode {
+function StaticDeal({ diagram }: { diagram: Diagram }): ReactNode {
+  const { isWide } = useViewport();
   const frame = getQuestionFrame(diagram);
   return (
     <>
       <DealStatus diagram={diagram} tally={frame.tally} />
-      <DealTable diagram={diagram} frame={frame} isCompact={isCompact} />
+      <DealTable diagram={diagram} frame={frame} handFormat={isWide ? "panel" : "row"} />
     </>
   );
 }
@@ -41,6 +51,7 @@ function StaticDeal({ diagram, isCompact }: { diagram: Diagram; isCompact: boole
 export function IllustrationView({
   illustration,
   isCompact = false,
+  learnerSeat,
   showsPoints,
   showsWinningCard,
   onPressCard,
@@ -49,11 +60,11 @@ export function IllustrationView({
   const { cardOutline } = useColors();
   const scale = isCompact ? "medium" : "large";
   const hand = handText === undefined ? undefined : parseHand(handText);
-  const learnerSeat = diagram ? getLearnerSeat(diagram) : hand && "S";
+  const defaultSeat = diagram ? getLearnerSeat(diagram) : hand && "S";
   return (
     <View style={[styles.illustration, trick && styles.growing]}>
-      {auction && <AuctionGrid auction={auction} learnerSeat={learnerSeat} />}
-      {diagram && <StaticDeal diagram={diagram} isCompact={isCompact} />}
+      {auction && <AuctionGrid auction={auction} learnerSeat={learnerSeat ?? defaultSeat} />}
+      {diagram && <StaticDeal diagram={diagram} />}
       {suitLayout && <SuitLayoutView suitLayout={suitLayout} scale={scale} />}
       {boardScores && <BoardScoresView boardScores={boardScores} />}
       {trick && (

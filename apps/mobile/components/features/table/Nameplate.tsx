@@ -25,6 +25,7 @@ export function Nameplate({ text, tint }: { text: string; tint?: Tint }): ReactN
 const styles = StyleSheet.create({
   nameplate: {
     alignSelf: "center",
+    marginHorizontal: spacing.xs,
     marginBottom: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs / 2,

@@ -7,10 +7,10 @@ import {
   type OpeningCategory,
 } from "@tenace/bridge-engine";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, type TextStyle, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { toSpokenText } from "@/text/spokenText";
-import { useColors } from "@/theme/AppThemeProvider";
+import { useAppTheme, useColors } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
 import { maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
@@ -25,10 +25,17 @@ const COLUMN_LABELS = OPENING_CHART.columns.map(
   ({ minPoints, maxPoints }) => `${minPoints}–${maxPoints}`,
 );
 
+const ROW_LABEL_WIDTH = 70;
+/** On a narrower screen each label goes above its row. */
+const MIN_INLINE_WIDTH = 345;
+
 /** The opening rules as points by shape. With `hand`, its cell is outlined and names its call. */
 export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
   const colors = useColors();
-  const maxScale = useViewport().isNarrow ? maxFontScale.fixed : maxFontScale.grid;
+  const { columnWidth } = useViewport();
+  const textScale = Math.min(useAppTheme().fontScale, maxFontScale.grid);
+  const isStacked = columnWidth < MIN_INLINE_WIDTH * textScale;
+  const labelStyle: TextStyle = { width: isStacked ? "100%" : ROW_LABEL_WIDTH * textScale };
   const handCell = hand && { ...findChartCell(hand), call: formatCall(getOpeningBid(hand).call) };
   return (
     <View style={styles.chart}>
@@ -36,8 +43,9 @@ export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
         <AppText
           variant="detail"
           isSecondary
-          maxFontSizeMultiplier={maxScale}
-          style={styles.rowLabel}
+          maxFontSizeMultiplier={maxFontScale.grid}
+          style={labelStyle}
+          isCentered={isStacked}
         >
           Points
         </AppText>
@@ -47,7 +55,7 @@ export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
             variant="detail"
             isSecondary
             isCentered
-            maxFontSizeMultiplier={maxScale}
+            maxFontSizeMultiplier={maxFontScale.grid}
             style={styles.columnLabel}
           >
             {columnLabel}
@@ -60,8 +68,8 @@ export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
             aria-hidden
             variant="detail"
             isSecondary
-            maxFontSizeMultiplier={maxScale}
-            style={styles.rowLabel}
+            maxFontSizeMultiplier={maxFontScale.grid}
+            style={labelStyle}
           >
             {row.label}
           </AppText>
@@ -85,7 +93,11 @@ export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
                   },
                 ]}
               >
-                <AppText variant="detailBold" color={foreground} maxFontSizeMultiplier={maxScale}>
+                <AppText
+                  variant="detailBold"
+                  color={foreground}
+                  maxFontSizeMultiplier={maxFontScale.grid}
+                >
                   {text}
                 </AppText>
               </View>
@@ -99,8 +111,8 @@ export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  rowLabel: { width: "20%" },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs },
+
   columnLabel: { flex: 1 },
   cell: {
     flex: 1,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing, textVariants } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { isSideEdge, type TableEdge } from "./Compass";
 
 export const SEAT_MARKER_SIZE = 40;
@@ -27,6 +28,8 @@ export function SeatMarker({
   hasCardBacks = false,
 }: SeatMarkerProps): ReactNode {
   const colors = useColors();
+  const { pictureScale } = useViewport();
+  const size = SEAT_MARKER_SIZE * pictureScale;
   const circleColors = isActive
     ? { backgroundColor: colors.active, borderColor: colors.tints.blue.foreground }
     : { backgroundColor: colors.surface, borderColor: colors.strongBorder };
@@ -42,20 +45,26 @@ export function SeatMarker({
             style={[
               styles.cardBack,
               {
+                width: size * 0.75,
+                height: size,
                 backgroundColor: colors.cardBack,
                 borderColor: colors.cardFace,
-                transform: [{ translateX: step * 13 }, { rotate: `${step * 14}deg` }],
+                transform: [{ translateX: (step * size) / 3 }, { rotate: `${step * 14}deg` }],
               },
             ]}
           />
         ))}
       <View
-        style={[styles.circle, hasCardBacks ? { borderColor: colors.transparent } : circleColors]}
+        style={[
+          styles.circle,
+          { width: size, height: size },
+          hasCardBacks ? { borderColor: colors.transparent } : circleColors,
+        ]}
       >
         <AppText
           variant="button"
           color={isActive || hasCardBacks ? colors.onActive : colors.text}
-          fixedSize={textVariants.button.fontSize}
+          fixedSize={textVariants.button.fontSize * pictureScale}
         >
           {seat}
         </AppText>
@@ -79,8 +88,6 @@ const styles = StyleSheet.create({
   // Keeps the marker level with the opposite one, which may have no caption.
   sideCaption: { marginBottom: -textVariants.detail.lineHeight - spacing.xs / 2 },
   circle: {
-    width: SEAT_MARKER_SIZE,
-    height: SEAT_MARKER_SIZE,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.round,
@@ -89,8 +96,7 @@ const styles = StyleSheet.create({
   cardBack: {
     position: "absolute",
     top: 0,
-    width: 30,
-    height: SEAT_MARKER_SIZE,
+
     borderRadius: radius.card,
     borderWidth: 2,
   },

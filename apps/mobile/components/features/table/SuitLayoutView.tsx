@@ -12,6 +12,12 @@ import { PlayingCard } from "./PlayingCard";
 import { SeatMarker } from "./SeatMarker";
 import { type CardScale, useTableMetrics } from "./tableMetrics";
 
+function getSeatLabel(seat: Seat, { playedSeats, dummySeat }: SuitLayout): string {
+  if (playedSeats?.includes(seat)) return `${SEAT_NAMES[seat]} played`;
+  if (seat === dummySeat) return `${SEAT_NAMES[seat]} · Dummy`;
+  return seat === "S" ? "South · You" : SEAT_NAMES[seat];
+}
+
 /** One suit around the table. A seat without a holding is concealed. */
 export function SuitLayoutView({
   suitLayout,
@@ -20,14 +26,14 @@ export function SuitLayoutView({
   suitLayout: SuitLayout;
   scale: CardScale;
 }): ReactNode {
-  const { suit, holdings, playedSeats } = suitLayout;
+  const { suit, holdings } = suitLayout;
   const size = useTableMetrics().cardSizes[holdings.E || holdings.W ? "small" : scale];
 
   function renderSeat(seat: Seat, edge: TableEdge): ReactNode {
     const ranks = holdings[seat];
     if (ranks === undefined) return <SeatMarker seat={seat} edge={edge} />;
     const cards = parseHolding(suit, ranks);
-    const label = playedSeats?.includes(seat) ? `${SEAT_NAMES[seat]} played` : SEAT_NAMES[seat];
+    const label = getSeatLabel(seat, suitLayout);
     const spokenCards = toSpokenText(cards.map(formatCard).join(", ")) || "none";
     return (
       <View accessible role="group" aria-label={`${label}: ${spokenCards}`} style={styles.seat}>

@@ -4,7 +4,7 @@ import { useAppTheme } from "@/theme/AppThemeProvider";
 import { layout, maxFontScale, spacing, textVariants } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import type { CardSize } from "./PlayingCard";
-import { calculateSidePanelLayout, type SidePanelLayout } from "./sidePanelLayout";
+import { calculatePanelLayout, type PanelLayout } from "./panelLayout";
 
 /** The horizontal space that a frame around the table, such as a coaching card, takes from it. */
 export const TableInsetContext = createContext(0);
@@ -43,13 +43,13 @@ export function useTableMetrics(): TableMetrics {
   };
 }
 
-/** Fits the side panels of `hands` beside a trick of small cards. */
-export function useSidePanelLayout(hands: readonly Hand[]): SidePanelLayout {
+/** Fits the panels of `hands` beside a trick of small cards. */
+export function usePanelLayout(hands: readonly Hand[]): PanelLayout {
   const trickWidth = 3 * useTableMetrics().cardSizes.small.width;
   const gapsWidth = 6 * spacing.xs;
   const rowWidth = useViewport().columnWidth - use(TableInsetContext);
   const fontScale = Math.min(useAppTheme().fontScale, maxFontScale.grid);
-  return calculateSidePanelLayout(
+  return calculatePanelLayout(
     hands,
     (rowWidth - trickWidth - gapsWidth) / 2,
     Math.floor(textVariants.rowTitle.fontSize * fontScale),

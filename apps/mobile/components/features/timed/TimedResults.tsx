@@ -19,18 +19,18 @@ export function TimedResults({
   onPlayAgain,
 }: TimedResultsProps): ReactNode {
   const { goBack } = useAppNavigation();
-  const score = results.tally.correctCount;
+  const isNewBest = results.tally.correctCount > previousBestScore;
   const figures = [
-    { label: "Score", value: String(score) },
+    { label: "Score", value: String(results.tally.correctCount) },
     { label: "Accuracy", value: formatPercent(getAccuracy(results.tally)) },
-    { label: "Best", value: String(Math.max(score, previousBestScore)) },
+    { label: isNewBest ? "Previous best" : "Best", value: String(previousBestScore) },
   ];
   return (
     <Summary
       title={PLUS_FEATURES.timed.title}
       results={results}
       headline="Run finished"
-      achievement={score > previousBestScore ? "New best" : undefined}
+      achievement={isNewBest ? "New best" : undefined}
       listsExplanations
       footer={
         <ButtonPair

@@ -29,7 +29,7 @@ export function TimedStart({ onStart }: { onStart: () => void }): ReactNode {
         <Message
           picture={dial}
           title="How many can you get?"
-          detail="Each right answer scores one, and a wrong one costs nothing. Leaving the app ends the run."
+          detail="Each right answer in 90 seconds scores one. Misses cost nothing. Leaving the app ends the run."
         />
         <Panel style={{ paddingVertical: spacing.xs }}>
           <Row

@@ -2,7 +2,7 @@ import { type Hand, SUITS } from "@tenace/bridge-engine";
 import { formatRanks } from "@/text/holdings";
 import { spacing, textVariants } from "@/theme/tokens";
 
-export interface SidePanelLayout {
+export interface PanelLayout {
   readonly width: number;
   readonly fontSize: number;
 }
@@ -30,11 +30,11 @@ function estimateLineEm(ranks: string): number {
 }
 
 /** Sizes the panels of `hands` alike, in the largest type that keeps each suit on one line. */
-export function calculateSidePanelLayout(
+export function calculatePanelLayout(
   hands: readonly Hand[],
   maxWidth: number,
   maxFontSize: number,
-): SidePanelLayout {
+): PanelLayout {
   const lineEms = hands.flatMap((hand) =>
     SUITS.map((suit) => estimateLineEm(formatRanks(hand, suit))),
   );
