@@ -16,6 +16,7 @@ const UPCOMING_DUE_OFFSETS = [3, 3, 3, 3, 4, 6, 6, 7, 7];
 function createPlanScenario(productId: ProductId | null): Scenario {
   return async ({ billing }) => {
     billing.setOwnedProduct(productId);
+    billing.setTrialEligibility(productId === null);
     await writeDocument(ENTITLEMENT_FORMAT, await billing.getEntitlement());
   };
 }

@@ -42,7 +42,7 @@ test("a hand missed today advances in Review tomorrow", async ({ app, page }) =>
   await app.tapControl("Start");
   await app.answerItem(missedHand, { isCorrect: true });
 
-  await app.expectText(/^Stage 1 of 5 · Next review tomorrow/);
+  await app.expectText(/^Stage 1 of 5 · Next review March\s13$/);
 });
 
 test.describe("Timed", () => {

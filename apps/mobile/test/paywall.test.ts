@@ -148,7 +148,7 @@ describe("a purchase", () => {
   });
 
   test.each([
-    { storeBehavior: "cancel", message: /^Canceled/ },
+    { storeBehavior: "cancel", message: /not charged/ },
     { storeBehavior: "decline", message: /declined/ },
 
     { storeBehavior: "unreachable", message: "Store unreachable, try again" },

@@ -19,7 +19,7 @@ export const PAYWALL_STATES: readonly ScreenState[] = [
   {
     name: "paywall-trial-used",
     url: "/paywall?scenario=trial-used",
-    expectedText: "Renews each year",
+    expectedText: "Billed yearly",
   },
   { name: "paywall-loading", url: "/paywall?store=slow", expectedText: "Loading prices…" },
   {
@@ -43,7 +43,7 @@ export const PAYWALL_STATES: readonly ScreenState[] = [
     name: "paywall-cancelled",
     url: "/paywall?store=cancel",
     steps: ["Subscribe"],
-    expectedText: /You have not been charged/,
+    expectedText: /not charged/,
   },
   {
     name: "paywall-declined",

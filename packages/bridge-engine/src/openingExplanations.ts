@@ -85,7 +85,7 @@ function explainWrongCall(
   chosenCall: OpeningCall,
   correctCall: OpeningCall,
 ): string {
-  if (chosenCall === "Pass") return "Any hand with 12 or more points is too strong to pass.";
+  if (chosenCall === "Pass") return "Pass only with under 12 points.";
   if (chosenCall === "1NT") return explainWrongNotrump(metrics);
   return explainWrongSuit(metrics, chosenCall, correctCall);
 }

@@ -59,13 +59,16 @@ export function ScreenBody({
   children,
 }: ScreenBodyProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
-  const paddingBottom = spacing.lg + (reachesBottomEdge ? bottom : 0);
-  const hasHint = useViewport().hasLimitedHeight && !reachesBottomEdge;
+  const { hasLimitedHeight } = useViewport();
+  const inset = reachesBottomEdge ? Math.max(bottom, spacing.sm) : 0;
+  // The "More" button has to stay above the home indicator, whereas content may scroll under it.
+  const marginBottom = hasLimitedHeight ? inset : 0;
+  const paddingBottom = spacing.lg + inset - marginBottom;
   return (
     <HintedScrollView
       fadeColor={useColors().page}
-      hintLabel={hasHint ? "More" : null}
-      style={styles.fill}
+      hintLabel={hasLimitedHeight ? "More" : null}
+      style={[styles.fill, { marginBottom }]}
       contentStyle={[styles.body, isCentered && styles.centered, { gap, paddingBottom }]}
     >
       {children}

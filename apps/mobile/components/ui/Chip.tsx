@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
 import { radius, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
 
@@ -15,9 +16,10 @@ interface ChipProps {
 
 export function Chip({ label, tint, icon, maxFontSizeMultiplier }: ChipProps): ReactNode {
   const { foreground, background } = useColors().tints[tint];
+  const { hasLargeText } = useViewport();
   return (
     <View style={[styles.chip, { backgroundColor: background }]}>
-      {icon && <Icon name={icon} size={14} color={foreground} />}
+      {icon && <Icon name={icon} size={hasLargeText ? 22 : 14} color={foreground} />}
       <AppText
         variant="detailBold"
         color={foreground}

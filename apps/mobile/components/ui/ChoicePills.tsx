@@ -13,7 +13,7 @@ interface ChoicePillsProps<Value extends string> {
   readonly onSelect: (value: Value) => void;
 }
 
-/** A narrower row fits its pills only without outlines or gaps. */
+/** A narrower row has no room for gaps, so its pills share one outline. */
 const MIN_OUTLINED_WIDTH = 385;
 
 /** A single choice among a few values, in a row that scrolls when it does not fit. */
@@ -37,18 +37,28 @@ export function ChoicePills<Value extends string>({
 
   return (
     <View role="radiogroup" aria-label={groupLabel}>
+      {isTight && (
+        <View
+          style={[
+            styles.track,
+            { backgroundColor: colors.surface, borderColor: colors.strongBorder },
+          ]}
+        />
+      )}
       <ScrollView
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.row, !isTight && styles.spaced]}
+        onLayout={() => revealPill(selectedValue)}
+        onContentSizeChange={() => revealPill(selectedValue)}
       >
         {(Object.keys(labels) as Value[]).map((value) => {
           const isSelected = value === selectedValue;
           const pillColors = isSelected
             ? { backgroundColor: colors.primary, borderColor: colors.primary }
-            : { backgroundColor: colors.page, borderColor: isTight ? colors.page : colors.border };
+            : { borderColor: isTight ? colors.transparent : colors.border };
           return (
             <Touchable
               key={value}
@@ -84,10 +94,19 @@ export function ChoicePills<Value extends string>({
 }
 
 const styles = StyleSheet.create({
+  track: {
+    position: "absolute",
+    top: spacing.xs / 2,
+    bottom: spacing.xs / 2,
+    left: layout.pageMargin - spacing.xs / 2,
+    right: layout.pageMargin - spacing.xs / 2,
+    borderWidth: 1,
+    borderRadius: radius.round,
+  },
   spaced: { gap: spacing.xs },
   widePill: { paddingHorizontal: spacing.md },
   row: { flexGrow: 1, paddingHorizontal: layout.pageMargin },
-  target: { flexGrow: 1, justifyContent: "center" },
+  target: { flexGrow: 1, paddingVertical: spacing.xs, justifyContent: "center" },
   pill: {
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
-import { maxFontScale, radius, spacing } from "@/theme/tokens";
+import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import type { IconAppearance } from "./TintedIcon";
@@ -11,13 +11,20 @@ export interface NoticeContent extends IconAppearance {
   readonly message: string;
 }
 
+interface NoticeProps extends NoticeContent {
+  /** Keeps a one-line message to the height of the screen header. */
+  readonly isCompact?: boolean;
+  readonly children?: ReactNode;
+}
+
 /** A status message, which screen readers announce. `children` is an optional control. */
 export function Notice({
   icon,
   tint,
   message,
+  isCompact = false,
   children,
-}: NoticeContent & { children?: ReactNode }): ReactNode {
+}: NoticeProps): ReactNode {
   const { foreground, background } = useColors().tints[tint];
   useAnnouncement(message);
   return (
@@ -26,8 +33,8 @@ export function Notice({
       <AppText
         variant="row"
         color={foreground}
-        maxFontSizeMultiplier={maxFontScale.button}
-        style={styles.message}
+        maxFontSizeMultiplier={isCompact ? maxFontScale.grid : maxFontScale.button}
+        style={[styles.message, { paddingVertical: isCompact ? spacing.xs : spacing.md }]}
       >
         {message}
       </AppText>
@@ -38,11 +45,12 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: {
+    minHeight: layout.minTouchSize,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.button,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRequiredContext } from "@/services/useRequiredContext";
 import { useColors } from "@/theme/AppThemeProvider";
-import { layout, radius, spacing } from "@/theme/tokens";
+import { layout } from "@/theme/tokens";
 import { Entrance } from "./Entrance";
 import { Notice, type NoticeContent } from "./Notice";
 
@@ -23,7 +23,7 @@ export function useToast(): SetToast {
   return useRequiredContext(ToastContext, "ToastContext");
 }
 
-/** Hosts one short-lived notice over the screen header. It never blocks a tap. */
+/** Hosts one short-lived notice in a band over the screen header. It never blocks a tap. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   // Each toast gets a new id, so that a repeated message is animated and announced again.
   const [{ toast, toastId }, setToast] = useReducer(
@@ -46,17 +46,20 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <Entrance key={toastId} offsetY={-16} style={[styles.toast, { top: insets.top }]}>
-          <View
-            style={[
-              styles.outline,
-              {
-                borderColor: colors.tints[toast.tint].foreground,
-                boxShadow: `0 4px 16px ${colors.cardShadow}`,
-              },
-            ]}
-          >
-            <Notice {...toast} />
+        <Entrance
+          key={toastId}
+          offsetY={-16}
+          style={[
+            styles.toast,
+            {
+              paddingTop: insets.top,
+              backgroundColor: colors.tints[toast.tint].background,
+              borderColor: colors.tints[toast.tint].foreground,
+            },
+          ]}
+        >
+          <View style={styles.column}>
+            <Notice {...toast} isCompact />
           </View>
         </Entrance>
       )}
@@ -65,15 +68,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  outline: { borderWidth: 1, borderRadius: radius.button + 1 },
   toast: {
     position: "absolute",
-    alignSelf: "center",
-    width: "100%",
-    maxWidth: layout.maxColumnWidth,
-    // Leaves the header's button in view.
-    paddingLeft: layout.minTouchSize + spacing.sm,
-    paddingRight: spacing.md,
+    top: 0,
+    left: 0,
+    right: 0,
+    alignItems: "center",
+    borderBottomWidth: 1,
     pointerEvents: "none",
   },
+  column: { width: "100%", maxWidth: layout.maxColumnWidth },
 });

@@ -9,6 +9,7 @@ import { Panel } from "@/components/ui/Panel";
 import { useColors } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
 import { layout, maxFontScale, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { LessonText } from "../glossary/LessonText";
 import { CardFan } from "../table/CardFan";
 import { IllustrationView } from "../table/IllustrationView";
@@ -18,6 +19,7 @@ const CAPTION_TINTS: readonly TintName[] = ["gold", "blue", "purple"];
 const TABLE_INSET = 2 * layout.pageMargin + spacing.sm;
 
 export function CoachingCardView({ card }: { card: CoachingCard }): ReactNode {
+  const { isWide } = useViewport();
   const { felt, surface } = useColors();
   return (
     <Panel style={styles.card}>
@@ -46,7 +48,7 @@ export function CoachingCardView({ card }: { card: CoachingCard }): ReactNode {
             </ChipGroup>
           )}
         </View>
-        <View style={styles.text}>
+        <View style={[styles.text, isWide && { padding: spacing.xxl }]}>
           <LessonText markdown={card.markdown} />
         </View>
       </HintedScrollView>

@@ -19,18 +19,22 @@ const LABEL_WIDTH = 54;
 /** The correct answer, and any answer that it is compared with. */
 export function AnswerKey({ rows }: { rows: readonly AnswerKeyRow[] }): ReactNode {
   const colors = useColors();
-  const { isShort } = useViewport();
+  const { isTall, hasLargeText } = useViewport();
   const labelScale = Math.min(useAppTheme().fontScale, maxFontScale.button);
 
   function renderRow({ label, answer, isCorrect, outcome }: AnswerKeyRow): ReactNode {
     const color = colors.tints[isCorrect ? "green" : "red"].foreground;
     return (
-      <View key={label} accessible style={styles.row}>
+      <View
+        key={label}
+        accessible
+        style={[styles.row, (hasLargeText || !outcome) && styles.wrapping]}
+      >
         <AppText
           variant="row"
           color={color}
           maxFontSizeMultiplier={maxFontScale.button}
-          style={outcome ? { minWidth: LABEL_WIDTH * labelScale } : !isShort && styles.growing}
+          style={outcome ? { minWidth: LABEL_WIDTH * labelScale } : isTall && styles.growing}
         >
           {label}
         </AppText>
@@ -47,15 +51,16 @@ export function AnswerKey({ rows }: { rows: readonly AnswerKeyRow[] }): ReactNod
   }
 
   return (
-    <View style={!isShort && [styles.inset, { backgroundColor: colors.inset }]}>
+    <View style={isTall && [styles.inset, { backgroundColor: colors.inset }]}>
       {rows.map(renderRow)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
-  growing: { flexGrow: 1 },
+  row: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
+  wrapping: { flexWrap: "wrap" },
+  growing: { flexGrow: 1, flexShrink: 1 },
   inset: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

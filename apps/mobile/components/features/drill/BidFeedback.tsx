@@ -24,10 +24,11 @@ export function BidFeedback({
   item,
   ...feedbackProps
 }: FeedbackProps & { item: BidItem }): ReactNode {
-  const { isShort, isWide, hasLargeText } = useViewport();
+  const { isTall, isShort, isWide, hasLargeText } = useViewport();
   const hand = parseHand(item.hand);
   const { points, lengths } = getHandMetrics(hand);
   const partnershipNote = getPartnershipNote(hand);
+  const chart = <OpeningChartView hand={hand} />;
   const handView = (
     <View style={styles.hand}>
       <IllustrationView illustration={{ hand: item.hand }} isCompact={!isWide} showsPoints />
@@ -44,14 +45,12 @@ export function BidFeedback({
         <Chip tint="purple" label={formatShape(lengths)} />
         <Chip tint="blue" label={`Rule: ${OPENING_RULE_NAMES[getOpeningBid(hand).ruleId]}`} />
       </ChipGroup>
+      {isTall ? <Section title="Where this hand sits">{chart}</Section> : chart}
       {partnershipNote && (
         <Callout icon="people-outline" tint="blue">
           <AppText variant="row">{partnershipNote}</AppText>
         </Callout>
       )}
-      <Section title="Where this hand sits">
-        <OpeningChartView hand={hand} />
-      </Section>
     </FeedbackLayout>
   );
 }

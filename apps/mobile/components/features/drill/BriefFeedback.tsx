@@ -1,9 +1,10 @@
 import type { DrillAnswer } from "@tenace/learning-engine";
+import { formatAnswer } from "@tenace/learning-engine";
 import { type ReactNode, useEffect, useEffectEvent } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { SheetEdge } from "@/components/ui/Sheet";
 import { TextButton } from "@/components/ui/TextButton";
-import { describeChoice, describeMiss } from "./answerText";
+import { describeChoice } from "./answerText";
 import { Verdict } from "./Verdict";
 
 export const BRIEF_FEEDBACK_MS = { correct: 700, incorrect: 2000 } as const;
@@ -33,7 +34,12 @@ export function BriefFeedback({
       <View style={styles.row}>
         <Verdict
           isCorrect={isCorrect}
-          detail={isCorrect ? describeChoice(answer) : describeMiss(answer)}
+          detail={
+            isCorrect
+              ? describeChoice(answer)
+              : `Answer: ${formatAnswer(answer.item, answer.item.answer)}`
+          }
+          isDetailBold={!isCorrect}
         />
         <TextButton label="Next" onPress={onNext} />
       </View>

@@ -1,11 +1,7 @@
 import type { ChoiceItem } from "@tenace/content";
 import { getQuestionFrame } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
-import {
-  hasIllustration,
-  isTallIllustration,
-  isVeryTallIllustration,
-} from "@/components/features/table/illustrationShape";
+import { hasIllustration, isTallIllustration } from "@/components/features/table/illustrationShape";
 import { useViewport } from "@/theme/useViewport";
 import { AnsweredDeal } from "./AnsweredDeal";
 import { ChoiceTable, PromptTable } from "./ChoiceTable";
@@ -19,7 +15,7 @@ function AnsweredIllustration({
   item: ChoiceItem;
   isCompact: boolean;
 }): ReactNode {
-  const { isShort, isTall, isWide, hasLimitedHeight } = useViewport();
+  const { isShort, isWide, hasLimitedHeight } = useViewport();
   const { prompt, diagram, auction } = item;
   if (diagram)
     return (
@@ -40,13 +36,15 @@ function AnsweredIllustration({
 
   const assertionType = item.assertion?.type;
   const sharesPhoneScreen = isCompact && !isWide;
-  const fillsTableArea = hasLimitedHeight ? isTallIllustration(item) : isVeryTallIllustration(item);
+  const fillsTableArea = hasLimitedHeight
+    ? isTallIllustration(item)
+    : Boolean(item.hand && item.trick);
   return (
     <>
       {!(sharesPhoneScreen && fillsTableArea) && <AnsweredPrompt text={prompt} />}
       <ChoiceTable
         item={item}
-        showsContextAuction={!sharesPhoneScreen || (isTall && !hasLimitedHeight)}
+        showsContextAuction={!sharesPhoneScreen}
         isCompact={isShort || sharesPhoneScreen}
         showsPoints={assertionType === "highCardPoints" || assertionType === "bidPromise"}
         showsWinningCard={assertionType === "trickWinner" || assertionType === "winningCard"}

@@ -39,11 +39,13 @@ function QuestionTable({ item, onAnswer }: QuestionViewProps): ReactNode {
 /** An unanswered item: the table above, the answers below. */
 export function QuestionView({ item, isAnswered = false, onAnswer }: QuestionViewProps): ReactNode {
   const colors = useColors();
+  // Large text pushes the learner's hand below the screen.
+  const playHintLabel = useViewport().hasLargeText ? "Your cards" : "More";
   const marginBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm);
   return (
     <HintedScrollView
       fadeColor={colors.page}
-      hintLabel={item.kind === "play" ? "More" : "All answers"}
+      hintLabel={item.kind === "play" ? playHintLabel : "All answers"}
       style={[styles.frame, { marginBottom }]}
       contentStyle={styles.content}
     >

@@ -30,12 +30,18 @@ export function VerdictTitle({ isCorrect }: { isCorrect: boolean }): ReactNode {
 interface VerdictProps {
   readonly isCorrect: boolean;
   readonly detail: string;
+  readonly isDetailBold?: boolean;
   /** Moves the screen reader's focus here. */
   readonly takesFocus?: boolean;
 }
 
 /** "Correct" or "Incorrect" with a line of detail. */
-export function Verdict({ isCorrect, detail, takesFocus = true }: VerdictProps): ReactNode {
+export function Verdict({
+  isCorrect,
+  detail,
+  isDetailBold = false,
+  takesFocus = true,
+}: VerdictProps): ReactNode {
   const { title, icon, tint } = isCorrect ? CORRECT : INCORRECT;
   const color = useColors().tints[tint].foreground;
   return (
@@ -52,8 +58,8 @@ export function Verdict({ isCorrect, detail, takesFocus = true }: VerdictProps):
       </View>
       <VerdictTitle isCorrect={isCorrect} />
       <AppText
-        variant="detail"
-        isSecondary
+        variant={isDetailBold ? "rowTitle" : "detail"}
+        isSecondary={!isDetailBold}
         maxFontSizeMultiplier={maxFontScale.button}
         style={useIconIndent()}
       >

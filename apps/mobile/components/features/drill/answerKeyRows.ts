@@ -2,20 +2,28 @@ import {
   type Card,
   formatCard,
   formatRank,
+  getLegalCards,
   getRank,
+  getSuit,
   getSuitCards,
   isCard,
   parseCard,
+  SUIT_NAMES,
   SUITS,
   sortCards,
 } from "@tenace/bridge-engine";
 import type { Item, PlayItem } from "@tenace/content";
+import { getDiagramPosition } from "@tenace/content";
 import { type DrillAnswer, describeCardOutcome, formatAnswer } from "@tenace/learning-engine";
 import type { AnswerKeyRow } from "./AnswerKey";
 
-/** Names each suit once, as in "♠A, K or ♥3". */
-function formatAcceptedCards({ answer, alternativeAnswers }: PlayItem): string {
+/** Names each suit once, as in "♠A, K or ♥3". A whole suit of three or more is "Any spade". */
+function formatAcceptedCards({ answer, alternativeAnswers, diagram }: PlayItem): string {
   const cards = sortCards([answer, ...alternativeAnswers]);
+  const suitCards = getSuitCards(getLegalCards(getDiagramPosition(diagram)), getSuit(answer));
+  if (cards.length > 2 && cards.join() === sortCards(suitCards).join())
+    return `Any ${SUIT_NAMES[getSuit(answer)]}`;
+
   const names = SUITS.flatMap((suit) =>
     getSuitCards(cards, suit).map((card, index) =>
       index === 0 ? formatCard(card) : formatRank(getRank(card)),

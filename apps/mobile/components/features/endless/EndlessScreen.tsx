@@ -6,6 +6,7 @@ import {
 } from "@tenace/learning-engine";
 import { type ReactNode, useDeferredValue, useState } from "react";
 import { PLUS_FEATURES } from "@/components/features/paywall/plusFeatures";
+import { isGoodScore } from "@/components/features/results/ScoreHero";
 import { Screen } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { AppButton } from "@/components/ui/AppButton";
@@ -19,7 +20,8 @@ import { useProgressStore } from "@/progress/useProgress";
 import { useServices } from "@/services/services";
 import { useSetting, useSettingsStore } from "@/settings/useSettings";
 import { formatNumber, formatPercent } from "@/text/format";
-import { layout, maxFontScale } from "@/theme/tokens";
+import { layout, maxFontScale, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { DrillPlayer } from "../drill/DrillPlayer";
 import { useDrill } from "../drill/useDrill";
 import { Summary } from "../results/Summary";
@@ -38,6 +40,7 @@ export function EndlessScreen(): ReactNode {
   const { getRandomNumber } = useServices();
   const progressStore = useProgressStore();
   const settingsStore = useSettingsStore();
+  const { hasLargeText } = useViewport();
   const filter = useSetting("endlessFilter");
   const [dealHand] = useState(() => createHandDealer(getRandomNumber));
   const { drill, submitAnswer, showNextItem, replaceQuestion, finishEarly } = useDrill({
@@ -62,7 +65,12 @@ export function EndlessScreen(): ReactNode {
       { label: "Accuracy", value: formatPercent(getAccuracy(tally)) },
     ];
     return (
-      <Summary title={TITLE} results={drill} footer={<AppButton label="Done" onPress={goBack} />}>
+      <Summary
+        title={TITLE}
+        results={drill}
+        headline={isGoodScore(tally) ? "Well bid" : undefined}
+        footer={<AppButton label="Done" onPress={goBack} />}
+      >
         <FigureTiles figures={figures} />
       </Summary>
     );
@@ -91,7 +99,7 @@ export function EndlessScreen(): ReactNode {
           isSecondary
           isCentered
           maxFontSizeMultiplier={maxFontScale.grid}
-          style={{ paddingHorizontal: layout.pageMargin }}
+          style={{ paddingHorizontal: layout.pageMargin, paddingTop: spacing.xs }}
         >
           No weak spots yet, so this is an even mix.
         </AppText>
@@ -100,7 +108,7 @@ export function EndlessScreen(): ReactNode {
         drill={drill}
         onAnswer={submitAnswer}
         onNext={showNextItem}
-        nextLabel="Next hand"
+        nextLabel={hasLargeText ? "Next" : "Next hand"}
         onOpenLesson={(lessonId) => openPath(getRefresherPath(lessonId))}
       />
       {/* Leaving shows the tally first, once there is one. */}

@@ -43,7 +43,8 @@ function StreakBadge({ dayCount }: { dayCount: number }): ReactNode {
 
 export function HomeScreen(): ReactNode {
   const { openPath } = useAppNavigation();
-  const { hasLargeText } = useViewport();
+  const { isWide, hasLargeText } = useViewport();
+  const gap = isWide ? spacing.lg : spacing.sm;
   const progress = useProgress();
   const today = useToday();
   const hasPlus = useHasPlus();
@@ -67,13 +68,13 @@ export function HomeScreen(): ReactNode {
           onPress={() => openPath("/settings")}
         />
       </View>
-      <ScreenBody gap={spacing.sm}>
+      <ScreenBody gap={gap}>
         <DailyCard
           session={session}
           isDone={isDailyPracticeDone(progress, today, session)}
           dueCount={dueCount}
         />
-        <View style={styles.rooms}>
+        <View style={[styles.rooms, { gap }]}>
           {listRooms("free").map((room) => (
             <RoomTile
               key={room.id}
@@ -83,7 +84,7 @@ export function HomeScreen(): ReactNode {
             />
           ))}
         </View>
-        <PlusTiles hasPlus={hasPlus} dueCount={dueCount} />
+        <PlusTiles gap={gap} hasPlus={hasPlus} dueCount={dueCount} />
       </ScreenBody>
     </Screen>
   );
@@ -112,6 +113,5 @@ const styles = StyleSheet.create({
     alignContent: "stretch",
     flexDirection: "row",
     flexWrap: "wrap",
-    gap: spacing.sm,
   },
 });

@@ -24,7 +24,9 @@ const MAX_BADGE_COUNT = 99;
 export function PlusTiles({
   hasPlus,
   dueCount,
+  gap,
 }: {
+  gap: number;
   hasPlus: boolean;
   dueCount: number;
 }): ReactNode {
@@ -34,7 +36,7 @@ export function PlusTiles({
   const lockSuffix = hasPlus ? "" : ", locked, needs Plus";
   return (
     <>
-      <View style={styles.modes}>
+      <View style={[styles.modes, { gap }]}>
         {MODES.map(({ id, shortTitle }) => {
           const { title, icon, tint } = PLUS_FEATURES[id];
           const hasDueBadge = hasPlus && id === "review" && dueCount > 0;
@@ -79,7 +81,7 @@ export function PlusTiles({
 }
 
 const styles = StyleSheet.create({
-  modes: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  modes: { flexDirection: "row", flexWrap: "wrap" },
   mode: { flexGrow: 1, justifyContent: "space-between", gap: spacing.xs, padding: spacing.md },
   topRow: {
     minHeight: 28,

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { TintedIcon } from "@/components/ui/TintedIcon";
-import { spacing } from "@/theme/tokens";
+import { maxFontScale, spacing } from "@/theme/tokens";
 import { PLUS_FEATURES } from "./plusFeatures";
 
 const FEATURE_SUMMARY =
@@ -15,7 +15,12 @@ interface FeatureListProps {
 }
 
 export function FeatureList({ isDense, isSummarized }: FeatureListProps): ReactNode {
-  if (isSummarized) return <AppText variant="detail">{FEATURE_SUMMARY}</AppText>;
+  if (isSummarized)
+    return (
+      <AppText variant="detail" maxFontSizeMultiplier={maxFontScale.button}>
+        {FEATURE_SUMMARY}
+      </AppText>
+    );
   return (
     <View style={styles.list}>
       {Object.values(PLUS_FEATURES).map(({ icon, tint, benefit }) => (

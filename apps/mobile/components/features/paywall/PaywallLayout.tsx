@@ -7,7 +7,7 @@ import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { TextButton } from "@/components/ui/TextButton";
 import { useAppNavigation } from "@/navigation/useAppNavigation";
 import { useColors } from "@/theme/AppThemeProvider";
-import { layout, spacing } from "@/theme/tokens";
+import { layout, maxFontScale, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { FeatureList } from "./FeatureList";
 import { useOpenTerms } from "./useOpenTerms";
@@ -23,7 +23,7 @@ interface PaywallLayoutProps {
 export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutProps): ReactNode {
   const colors = useColors();
   const { openPath } = useAppNavigation();
-  const { isTall, isShort, isVeryShort, isWide, hasLargeText } = useViewport();
+  const { isTall, hasLimitedHeight, isVeryShort, isWide, hasLargeText } = useViewport();
   const openTerms = useOpenTerms();
 
   const footer = (
@@ -48,7 +48,7 @@ export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutPr
               Tenace Plus
             </AppText>
             {!(isSubscriber && isVeryShort) && (
-              <AppText variant="row" isSecondary>
+              <AppText variant="row" isSecondary maxFontSizeMultiplier={maxFontScale.button}>
                 {isSubscriber ? "Change your plan." : "The four rooms stay free."}
               </AppText>
             )}
@@ -57,7 +57,7 @@ export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutPr
             <CardFan cards={["SA", "SQ"]} cardWidth={isWide ? 120 : 52} />
           )}
         </View>
-        {!isSubscriber && <FeatureList isDense={!isTall} isSummarized={!hasLargeText && isShort} />}
+        {!isSubscriber && <FeatureList isDense={!isTall} isSummarized={hasLimitedHeight} />}
         {plans}
         {hasLargeText && footer}
       </HintedScrollView>

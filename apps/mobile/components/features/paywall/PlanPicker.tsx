@@ -9,6 +9,7 @@ import { Notice } from "@/components/ui/Notice";
 import { TextButton } from "@/components/ui/TextButton";
 import { useServices } from "@/services/services";
 import { spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { PaywallLayout } from "./PaywallLayout";
 import { PlanOption } from "./PlanOption";
 import { PriceStatus } from "./PriceStatus";
@@ -25,6 +26,7 @@ export function PlanPicker({
   runAction,
   pendingKind,
 }: PlanPickerProps): ReactNode {
+  const { isVeryShort } = useViewport();
   const { billing } = useServices();
   const {
     data: products,
@@ -43,6 +45,9 @@ export function PlanPicker({
           isDisabled={isFetching}
           onPress={() => void refetch()}
         />
+        <AppText variant="detail" isSecondary isCentered>
+          Subscriptions renew automatically until you cancel them in your store account.
+        </AppText>
       </PaywallLayout>
     );
   }
@@ -66,7 +71,7 @@ export function PlanPicker({
   return (
     <PaywallLayout isSubscriber={isSubscriber} plans={plans}>
       {leavesSubscription && (
-        <View style={{ marginBottom: -spacing.sm }}>
+        <View style={isVeryShort && { marginBottom: -spacing.sm }}>
           <Notice
             icon="information-circle"
             tint="blue"

@@ -5,13 +5,19 @@ import { Icon } from "@/components/ui/Icon";
 import { Panel } from "@/components/ui/Panel";
 import { useColors } from "@/theme/AppThemeProvider";
 import { spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { STORE_NOTICES } from "./storeNotices";
+
+/** The height of three plans, so that nothing moves when they arrive. */
+const PLAN_LIST_HEIGHTS = { regular: 223, dense: 196 };
 
 /** Stands in for the plans while their prices load, or after they fail to. */
 export function PriceStatus({ isLoading }: { isLoading: boolean }): ReactNode {
   const colors = useColors();
+  const { isTall, pictureScale } = useViewport();
+  const minHeight = PLAN_LIST_HEIGHTS[isTall ? "regular" : "dense"] * pictureScale;
   return (
-    <Panel style={styles.panel}>
+    <Panel style={[styles.panel, { minHeight }]}>
       {isLoading ? (
         <ActivityIndicator aria-label="Please wait" size="large" color={colors.secondaryText} />
       ) : (
@@ -28,5 +34,5 @@ export function PriceStatus({ isLoading }: { isLoading: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  panel: { minHeight: 196, alignItems: "center", justifyContent: "center", gap: spacing.sm },
+  panel: { alignItems: "center", justifyContent: "center", gap: spacing.sm },
 });

@@ -14,7 +14,7 @@ export function formatPlanPrice({ id, displayPrice }: Product): string {
 
 export function describePlanOffer({ id, isTrialEligible }: Product): string {
   if (id === "lifetime") return "Pay once";
-  return isTrialEligible ? "7-day free trial" : `Renews each ${BILLING_PERIODS[id]}`;
+  return isTrialEligible ? "7-day free trial" : `Billed ${id}`;
 }
 
 export function describePlanTerms({ id, displayPrice, isTrialEligible }: Product): string {

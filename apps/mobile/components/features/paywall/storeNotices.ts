@@ -2,7 +2,7 @@ import type { StoreOutcome } from "@/billing/useStoreActions";
 import type { NoticeContent } from "@/components/ui/Notice";
 
 export const STORE_NOTICES: Record<StoreOutcome, NoticeContent> = {
-  Purchased: { icon: "checkmark-circle", tint: "green", message: "Tenace Plus is yours. Enjoy!" },
+  Purchased: { icon: "checkmark-circle", tint: "green", message: "Tenace Plus is yours." },
   Restored: { icon: "checkmark-circle", tint: "green", message: "Your purchase is restored." },
   NothingToRestore: {
     icon: "information-circle",
@@ -12,7 +12,7 @@ export const STORE_NOTICES: Record<StoreOutcome, NoticeContent> = {
   Cancelled: {
     icon: "information-circle",
     tint: "blue",
-    message: "Canceled. You have not been charged.",
+    message: "You were not charged.",
   },
   Pending: {
     icon: "hourglass-outline",

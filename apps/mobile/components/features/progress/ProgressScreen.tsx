@@ -28,7 +28,7 @@ function EmptyProgress(): ReactNode {
   return (
     <>
       <Message
-        picture={<CardFan cards={["C2", "D7", "HQ", "SA"]} cardWidth={76} />}
+        picture={<CardFan cards={["SA", "HQ", "D7", "C2"]} cardWidth={76} />}
         title="It starts with one lesson"
         detail="Your streak, your practice days and the topics worth another look will appear here."
       />

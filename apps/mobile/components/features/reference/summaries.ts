@@ -58,7 +58,7 @@ export const SUMMARIES: Record<SummaryId, readonly (ListSection | TableSection)[
       rows: [
         [
           "A raise needs support",
-          "Three cards in a major, four diamonds or five clubs. Over a minor, show a four-card major first.",
+          "You need three cards to raise a major, four to raise diamonds and five to raise clubs. Over a minor, show a four-card major first.",
         ],
       ],
     },

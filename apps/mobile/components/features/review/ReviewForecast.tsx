@@ -6,6 +6,7 @@ import { Panel, PanelHeading } from "@/components/ui/Panel";
 import { formatNumber, formatWeekday } from "@/text/format";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 
 const MAX_BAR_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 4;
@@ -18,6 +19,7 @@ export function ReviewForecast({
   today: Day;
 }): ReactNode {
   const colors = useColors();
+  const { pictureScale } = useViewport();
   const forecast = getReviewForecast(upcomingEntries, today);
   const maxDueCount = Math.max(1, ...forecast.map(({ dueCount }) => dueCount));
   return (
@@ -49,7 +51,7 @@ export function ReviewForecast({
                 },
               ]}
             />
-            <AppText variant="detail" isSecondary maxFontSizeMultiplier={maxFontScale.fixed}>
+            <AppText variant="detail" isSecondary maxFontSizeMultiplier={pictureScale}>
               {formatWeekday(day).slice(0, 3)}
             </AppText>
           </View>

@@ -60,7 +60,7 @@ export function SettingsScreen(): ReactNode {
       {isConfirmingReset && (
         <ConfirmationSheet
           title="Reset your progress?"
-          message="This erases your answers, lesson scores, review schedule, streak and timed best, and cannot be undone. Your plan and settings stay."
+          message="This cannot be undone. It erases your answers, lesson scores, review schedule, streak and timed best. Your plan and settings stay."
           cancelLabel="Cancel"
           confirmLabel="Reset"
           onCancel={() => setIsConfirmingReset(false)}

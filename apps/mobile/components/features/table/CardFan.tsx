@@ -22,7 +22,10 @@ export function CardFan({
   const cardWidth = phoneCardWidth * useViewport().pictureScale;
   const boxShadow = `-1px 2px 6px ${useColors().cardShadow}`;
   const cardHeight = cardWidth * 1.4;
-  const size = { width: cardWidth * (1.3 + STEP_X * (cards.length - 1)), height: cardHeight * 1.2 };
+  const size = {
+    width: cardWidth * (1.3 + STEP_X * (cards.length - 1)),
+    height: cardHeight * (1 + 0.1 * cards.length),
+  };
   return (
     <View aria-hidden style={[styles.fan, size]}>
       {cards.map((card, index) => {

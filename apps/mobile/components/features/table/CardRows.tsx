@@ -3,7 +3,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Entrance } from "@/components/ui/Entrance";
 import { layout, spacing } from "@/theme/tokens";
-import { calculateHandLayout, isSuitBoundary, SUIT_GAP } from "./handLayout";
+import { useViewport } from "@/theme/useViewport";
+import { calculateHandLayout, isSuitBoundary, MIN_SUIT_GAP } from "./handLayout";
 import type { CardSize } from "./PlayingCard";
 import { type CardScale, useTableMetrics } from "./tableMetrics";
 
@@ -28,10 +29,13 @@ export function CardRows({
   renderCard,
 }: CardRowsProps): ReactNode {
   const { tableWidth, cardSizes } = useTableMetrics();
+  const { isNarrow, pictureScale } = useViewport();
+  const suitGap = isNarrow ? MIN_SUIT_GAP : spacing.sm * pictureScale;
   const { rows, slotWidth: sharedWidth } = calculateHandLayout(
     cards,
     tableWidth,
     cardSizes[scale].width,
+    suitGap,
   );
 
   function renderRow(row: readonly Card[] | undefined, offsetY: number): ReactNode {
@@ -48,7 +52,7 @@ export function CardRows({
             style={[
               styles.slot,
               { width: slotWidth },
-              isSuitBoundary(row, index) && styles.suitStart,
+              isSuitBoundary(row, index) && { marginLeft: suitGap },
             ]}
           >
             {renderCard(card, size)}
@@ -70,5 +74,4 @@ const styles = StyleSheet.create({
   rows: { alignItems: "center", gap: spacing.xs + CARD_GAP },
   row: { flexDirection: "row" },
   slot: { alignItems: "center" },
-  suitStart: { marginLeft: SUIT_GAP },
 });

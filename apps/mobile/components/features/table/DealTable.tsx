@@ -59,7 +59,7 @@ export function DealTable({
   cardOutlines,
 }: DealTableProps): ReactNode {
   const colors = useColors();
-  const { isShort, isVeryShort } = useViewport();
+  const { isNarrow, isShort, isVeryShort, hasLargeText } = useViewport();
   const handScale = isShortEnding(diagram) && handFormat === "cards" ? "large" : "medium";
   const learnerSeat = getLearnerSeat(diagram);
   const isFaceUp = (seat: Seat): boolean => isRevealed || diagram.visibleSeats.includes(seat);
@@ -85,6 +85,7 @@ export function DealTable({
 
     const hand = frame.hands[seat];
     const label = role ? `${SEAT_NAMES[seat]} · ${role}` : SEAT_NAMES[seat];
+    const shortLabel = isNarrow || hasLargeText ? seat : (role ?? seat);
     if (panelSeats.includes(seat))
       return (
         <HandPanel
@@ -97,7 +98,7 @@ export function DealTable({
     if (handFormat !== "cards" && seat !== playableSeat)
       return (
         <HandRow
-          label={handFormat === "inlineRow" ? seat : label}
+          label={handFormat === "inlineRow" ? shortLabel : label}
           isLabelInline={handFormat === "inlineRow"}
           spokenLabel={label}
           hand={hand}

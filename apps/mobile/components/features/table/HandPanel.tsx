@@ -6,6 +6,7 @@ import { formatRanks } from "@/text/holdings";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing, textVariants } from "@/theme/tokens";
 import type { PanelLayout } from "./panelLayout";
+import { calculateRowFontSize } from "./panelLayout";
 import { describeHand } from "./spokenTable";
 import { useTableMetrics } from "./tableMetrics";
 
@@ -15,8 +16,11 @@ interface HandPanelProps {
   readonly hand: Hand;
 }
 
-/** Below this width a row uses the smaller type, so that thirteen cards fit on a line. */
-const NARROW_TABLE_WIDTH = 350;
+const SUIT_SPACING = 10;
+/** A row's padding, border and the gaps between its suits. */
+const ROW_FRAME_WIDTH = 2 * (spacing.sm + 1) + 3 * SUIT_SPACING;
+/** Every word gets the width of "Partner", so that opposite hands have the same type size. */
+const INLINE_LABEL_WIDTHS = { letter: 20, word: 74 };
 
 function HandFrame({
   spokenLabel,
@@ -74,15 +78,22 @@ export function HandRow({
   isLabelInline,
   ...frameProps
 }: HandPanelProps & { isLabelInline: boolean }): ReactNode {
-  const variant = useTableMetrics().tableWidth < NARROW_TABLE_WIDTH ? "detailBold" : "rowTitle";
+  const { tableWidth, maxRankFontSize } = useTableMetrics();
+  const labelWidth = isLabelInline ? INLINE_LABEL_WIDTHS[label.length > 1 ? "word" : "letter"] : 0;
+  const fontSize = calculateRowFontSize(tableWidth - ROW_FRAME_WIDTH - labelWidth, maxRankFontSize);
   return (
     <HandFrame {...frameProps} style={isLabelInline && styles.inline}>
-      <AppText variant="label" isSecondary isCentered maxFontSizeMultiplier={maxFontScale.grid}>
+      <AppText
+        variant="label"
+        isSecondary
+        isCentered
+        maxFontSizeMultiplier={isLabelInline ? maxFontScale.fixed : maxFontScale.grid}
+      >
         {label}
       </AppText>
       <View style={styles.suits}>
         {SUITS.map((suit) => (
-          <AppText key={suit} variant={variant} maxFontSizeMultiplier={maxFontScale.grid}>
+          <AppText key={suit} variant="rowTitle" fixedSize={fontSize}>
             {`${SUIT_SYMBOLS[suit]} ${formatRanks(frameProps.hand, suit)}`}
           </AppText>
         ))}
@@ -107,6 +118,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",
-    columnGap: spacing.sm + spacing.xs / 2,
+    columnGap: SUIT_SPACING,
   },
 });

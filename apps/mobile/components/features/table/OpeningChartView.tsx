@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   columnLabel: { flex: 1 },
   cell: {
     flex: 1,
-    minHeight: 36,
+    paddingVertical: spacing.xs,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.chip,

@@ -1,6 +1,7 @@
 import { type Card, getSuit } from "@tenace/bridge-engine";
 
-export const SUIT_GAP = 4;
+/** Seven 44-point cards leave the narrowest phones room for only this gap between suits. */
+export const MIN_SUIT_GAP = 4;
 
 export const MAX_SINGLE_ROW_CARD_COUNT = 6;
 /** A longer run of one suit is unreadable in one row. */
@@ -36,11 +37,12 @@ export function calculateHandLayout(
   cards: readonly Card[],
   availableWidth: number,
   maxSlotWidth: number,
+  suitGap = MIN_SUIT_GAP,
 ): HandLayout {
   const rows = splitIntoRows(cards);
   const fittingWidths = rows.map((row) => {
     const gapCount = row.filter((_, index) => isSuitBoundary(row, index)).length;
-    return Math.floor((availableWidth - gapCount * SUIT_GAP) / row.length);
+    return Math.floor((availableWidth - gapCount * suitGap) / row.length);
   });
   return { rows, slotWidth: Math.min(maxSlotWidth, ...fittingWidths) };
 }

@@ -32,13 +32,6 @@ export function isTallIllustration(illustration: Illustration): boolean {
   );
 }
 
-export function isVeryTallIllustration(illustration: Illustration): boolean {
-  return (
-    illustration.diagram !== undefined ||
-    (hasSeats(illustration) && countIllustrationParts(illustration) > 1)
-  );
-}
-
 /** Removes the auction from an illustration of card play. */
 export function omitContextAuction(illustration: Illustration): Illustration {
   return hasSeats(illustration) ? { ...illustration, auction: undefined } : illustration;

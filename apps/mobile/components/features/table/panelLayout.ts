@@ -22,11 +22,23 @@ const FRAME_WIDTH = 2 * (spacing.sm + 1) + spacing.xs;
 /** Room for the longest label, "Dummy (W)". */
 const MIN_LINE_EM = 5;
 
+/** Thirteen cards and four symbols, with their spaces. */
+const HAND_ROW_EM = 14.4;
+
 function estimateLineEm(ranks: string): number {
   return [...ranks].reduce(
     (sum, character) => sum + (CHARACTER_EMS[character] ?? DIGIT_EM),
     SYMBOL_EM,
   );
+}
+
+function fitFontSize(lineEm: number, width: number, maxFontSize: number): number {
+  return Math.max(textVariants.label.fontSize, Math.min(Math.floor(width / lineEm), maxFontSize));
+}
+
+/** Returns the largest type in which a whole hand fits in `width`. */
+export function calculateRowFontSize(width: number, maxFontSize: number): number {
+  return fitFontSize(HAND_ROW_EM, width, maxFontSize);
 }
 
 /** Sizes the panels of `hands` alike, in the largest type that keeps each suit on one line. */
@@ -39,7 +51,6 @@ export function calculatePanelLayout(
     SUITS.map((suit) => estimateLineEm(formatRanks(hand, suit))),
   );
   const lineEm = Math.max(MIN_LINE_EM, ...lineEms);
-  const fittingFontSize = Math.floor((maxWidth - FRAME_WIDTH) / lineEm);
-  const fontSize = Math.max(textVariants.label.fontSize, Math.min(fittingFontSize, maxFontSize));
+  const fontSize = fitFontSize(lineEm, maxWidth - FRAME_WIDTH, maxFontSize);
   return { fontSize, width: Math.min(maxWidth, Math.ceil(lineEm * fontSize) + FRAME_WIDTH) };
 }

@@ -13,6 +13,8 @@ export type CardScale = "small" | "medium" | "large";
 
 interface TableMetrics {
   readonly tableWidth: number;
+  /** The largest type for a hand that is written out. */
+  readonly maxRankFontSize: number;
   readonly cardSizes: Readonly<Record<CardScale, CardSize>>;
 }
 
@@ -37,7 +39,9 @@ export function useTableMetrics(): TableMetrics {
   // On the narrowest phones, seven 44-point cards need nearly the whole width.
   const margin = isNarrow ? spacing.xs : spacing.lg;
   const tallCardSizes = isWide ? WIDE_CARD_SIZES : REGULAR_CARD_SIZES;
+  const fontScale = Math.min(useAppTheme().fontScale, maxFontScale.grid);
   return {
+    maxRankFontSize: Math.floor(textVariants.rowTitle.fontSize * fontScale),
     tableWidth: columnWidth - use(TableInsetContext) - margin,
     cardSizes: isShort ? SHORT_CARD_SIZES : tallCardSizes,
   };
@@ -45,13 +49,9 @@ export function useTableMetrics(): TableMetrics {
 
 /** Fits the panels of `hands` beside a trick of small cards. */
 export function usePanelLayout(hands: readonly Hand[]): PanelLayout {
-  const trickWidth = 3 * useTableMetrics().cardSizes.small.width;
+  const { cardSizes, maxRankFontSize } = useTableMetrics();
+  const trickWidth = 3 * cardSizes.small.width;
   const gapsWidth = 6 * spacing.xs;
   const rowWidth = useViewport().columnWidth - use(TableInsetContext);
-  const fontScale = Math.min(useAppTheme().fontScale, maxFontScale.grid);
-  return calculatePanelLayout(
-    hands,
-    (rowWidth - trickWidth - gapsWidth) / 2,
-    Math.floor(textVariants.rowTitle.fontSize * fontScale),
-  );
+  return calculatePanelLayout(hands, (rowWidth - trickWidth - gapsWidth) / 2, maxRankFontSize);
 }
