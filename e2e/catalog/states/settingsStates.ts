@@ -29,7 +29,7 @@ export const SETTINGS_STATES: readonly ScreenState[] = [
     name: "settings-restored",
     url: "/settings?scenario=subscriber",
     steps: ["Restore purchases"],
-    expectedText: "Your purchase is restored.",
+    expectedText: "Purchase restored",
   },
   {
     name: "settings-store-unreachable",
@@ -47,7 +47,7 @@ export const SETTINGS_STATES: readonly ScreenState[] = [
     name: "settings-reset-done",
     url: "/settings",
     steps: ["Reset progress", "Reset"],
-    expectedText: "Your progress is reset.",
+    expectedText: "Progress is reset",
   },
   { name: "settings-privacy", url: "/privacy", expectedText: "Tenace collects no data" },
 ];

@@ -46,7 +46,7 @@ test.each([
 });
 
 test.each([
-  ["S:8643 H:AQ92 D:K5 C:AJ7", "Pass", /too strong to pass/],
+  ["S:8643 H:AQ92 D:K5 C:AJ7", "Pass", /Pass only with under 12/],
   ["S:8643 H:AQ92 D:K5 C:AJ7", "1D", /^1♦.*two diamonds and three clubs/],
   ["S:8643 H:AQ92 D:K5 C:AJ7", "1H", /^1♥.*five hearts.*you have four hearts/],
   ["S:8643 H:AQ92 D:K5 C:AJ7", "1NT", /^1NT.*15 to 17.*too weak.*14 high-card points/],

@@ -17,13 +17,13 @@ function isGoodSuit(hand: Hand, suit: Suit): boolean {
 }
 
 function getWeakHandNote(hand: Hand, { points, lengths }: HandMetrics): string | null {
-  const [longestLength = 0, secondLength = 0] = getShape(lengths);
-  if (points + longestLength + secondLength >= 20) {
-    return "Many partnerships open this hand by the Rule of 20: its points and the lengths of its two longest suits add up to 20 or more.";
-  }
   const preemptSuit = SUITS.find((suit) => lengths[suit] >= 7);
   if (preemptSuit) {
     return `With ${describeSuitLength(preemptSuit, lengths[preemptSuit])} and few points, many partnerships consider a preempt at the three level or higher.`;
+  }
+  const [longestLength = 0, secondLength = 0] = getShape(lengths);
+  if (points + longestLength + secondLength >= 20) {
+    return "Many partnerships open this hand by the Rule of 20: its points and the lengths of its two longest suits add up to 20 or more.";
   }
   const sixCardSuit = SUITS.find((suit) => lengths[suit] === 6 && isGoodSuit(hand, suit));
   if (!sixCardSuit) return null;

@@ -20,9 +20,9 @@ test.each([
 });
 
 test.each([
-  [8, "5 tricks, you beat it"],
-  [9, "4 tricks, they make it"],
-  [12, "1 trick, they make it"],
+  [8, "You take 5, they fail"],
+  [9, "You take 4, they make it"],
+  [12, "You take 1, they make it"],
 ])("a defender against 3NT who concedes %i tricks reads %p", (declarerTrickCount, text) => {
   findPlayAnalysisMock.mockReturnValue(createAnalysis({ SQ: declarerTrickCount }));
   expect(describeCardOutcome(createLeadItem({ gradingBasis: "tricks" }), "SQ")).toBe(text);

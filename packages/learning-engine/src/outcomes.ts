@@ -14,8 +14,7 @@ function describeDeclarerOutcome(trickCount: number, overtrickCount: number): st
 }
 
 function describeDefenderOutcome(trickCount: number, overtrickCount: number): string {
-  const tricks = `${trickCount} ${trickCount === 1 ? "trick" : "tricks"}`;
-  return `${tricks}, ${overtrickCount >= 0 ? "they make it" : "you beat it"}`;
+  return `You take ${trickCount}, they ${overtrickCount >= 0 ? "make it" : "fail"}`;
 }
 
 /**

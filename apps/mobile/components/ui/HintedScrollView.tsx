@@ -3,7 +3,7 @@ import { type ReactNode, useRef, useState } from "react";
 import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useColors } from "@/theme/AppThemeProvider";
-import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
+import { maxFontScale, radius, spacing } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { useTapGuardRestart } from "./TapGuard";
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     right: 0,
     // Covers the last row of pixels at a fractional height.
     bottom: -1,
-    height: layout.minTouchSize,
+    height: 54,
     pointerEvents: "none",
   },
   target: { position: "absolute", alignSelf: "center", bottom: 0, justifyContent: "flex-end" },

@@ -34,7 +34,7 @@ export function Notice({
         variant="row"
         color={foreground}
         maxFontSizeMultiplier={isCompact ? maxFontScale.grid : maxFontScale.button}
-        style={[styles.message, { paddingVertical: isCompact ? spacing.xs : spacing.md }]}
+        style={isCompact ? styles.compactMessage : styles.message}
       >
         {message}
       </AppText>
@@ -48,9 +48,11 @@ const styles = StyleSheet.create({
     minHeight: layout.minTouchSize,
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radius.button,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.md },
+  compactMessage: { flexShrink: 1, paddingVertical: spacing.xs },
 });

@@ -12,9 +12,7 @@ interface RowProps {
   readonly detail?: string;
   /** An icon, left out where large text needs the whole of a narrow screen. */
   readonly leading?: ReactNode;
-  /** Keeps `leading` at every size, because it shows a state. */
-  readonly isLeadingRequired?: boolean;
-  readonly isDense?: boolean;
+
   /** A chip or figure at the end of the row. At large text sizes it moves under the text. */
   readonly status?: ReactNode;
   readonly trailing?: ReactNode;
@@ -32,18 +30,15 @@ export function Row({
   titleColor,
   detail,
   leading,
-  isLeadingRequired = false,
-  isDense = false,
+
   status,
   trailing,
   children,
 }: RowProps): ReactNode {
   const { hasLargeText, isNarrow, pictureScale } = useViewport();
   return (
-    <View
-      style={[styles.row, { paddingVertical: isDense ? spacing.xs : spacing.md * pictureScale }]}
-    >
-      {(isLeadingRequired || !(hasLargeText && isNarrow)) && leading}
+    <View style={[styles.row, { paddingVertical: spacing.md * pictureScale }]}>
+      {!(hasLargeText && isNarrow) && leading}
       <View style={styles.text}>
         <AppText variant="rowTitle" color={titleColor}>
           {title}

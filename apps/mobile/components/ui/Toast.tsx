@@ -1,9 +1,8 @@
 import { createContext, type ReactNode, useEffect, useReducer } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRequiredContext } from "@/services/useRequiredContext";
-import { useColors } from "@/theme/AppThemeProvider";
-import { layout } from "@/theme/tokens";
+import { layout, spacing } from "@/theme/tokens";
 import { Entrance } from "./Entrance";
 import { Notice, type NoticeContent } from "./Notice";
 
@@ -23,7 +22,7 @@ export function useToast(): SetToast {
   return useRequiredContext(ToastContext, "ToastContext");
 }
 
-/** Hosts one short-lived notice in a band over the screen header. It never blocks a tap. */
+/** Hosts one short-lived notice in place of the screen's title. It never blocks a tap. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   // Each toast gets a new id, so that a repeated message is animated and announced again.
   const [{ toast, toastId }, setToast] = useReducer(
@@ -33,7 +32,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     }),
     { toast: null, toastId: 0 },
   );
-  const colors = useColors();
+
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -46,21 +45,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <Entrance
-          key={toastId}
-          offsetY={-16}
-          style={[
-            styles.toast,
-            {
-              paddingTop: insets.top,
-              backgroundColor: colors.tints[toast.tint].background,
-              borderColor: colors.tints[toast.tint].foreground,
-            },
-          ]}
-        >
-          <View style={styles.column}>
-            <Notice {...toast} isCompact />
-          </View>
+        <Entrance key={toastId} offsetY={-16} style={[styles.toast, { top: insets.top }]}>
+          <Notice {...toast} isCompact />
         </Entrance>
       )}
     </ToastContext>
@@ -70,12 +56,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 const styles = StyleSheet.create({
   toast: {
     position: "absolute",
-    top: 0,
-    left: 0,
-    right: 0,
-    alignItems: "center",
-    borderBottomWidth: 1,
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: layout.maxColumnWidth,
+    paddingHorizontal: layout.minTouchSize + spacing.xs,
     pointerEvents: "none",
   },
-  column: { width: "100%", maxWidth: layout.maxColumnWidth },
 });

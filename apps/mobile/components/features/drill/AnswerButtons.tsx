@@ -10,6 +10,7 @@ import { useAppTheme } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
 import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
+import { useMaxQuestionScale } from "./Prompt";
 
 const CALL_TINTS: Record<string, TintName> = {
   Pass: "neutral",
@@ -31,7 +32,7 @@ const CHARACTER_WIDTH = 11;
 /** Options share a row only when every row is full and each label fits on one line. */
 export function useAnswerColumnCount(labels: readonly string[]): number {
   const rowWidth = useViewport().columnWidth - 2 * layout.pageMargin;
-  const fontScale = Math.min(useAppTheme().fontScale, maxFontScale.text);
+  const fontScale = Math.min(useAppTheme().fontScale, useMaxQuestionScale());
   const labelWidth = Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH * fontScale;
   const buttonWidth = labelWidth + 3 * spacing.sm;
   return (
@@ -55,6 +56,7 @@ export function AnswerButtons({ item, onAnswer }: AnswerButtonsProps): ReactNode
   const flexBasis: DimensionValue = `${90 / columnCount}%`;
   const isDense = isShort || (!isTall && columnCount === 1 && isTallIllustration(item));
   const minHeight = (isDense ? layout.minTouchSize : BUTTON_HEIGHT) * pictureScale;
+  const maxScale = useMaxQuestionScale();
   const optionVariant = columnCount === 1 ? "button" : "subheading";
 
   return (
@@ -77,7 +79,7 @@ export function AnswerButtons({ item, onAnswer }: AnswerButtonsProps): ReactNode
           >
             <AppText
               variant={item.kind === "bid" ? "heading" : optionVariant}
-              maxFontSizeMultiplier={item.kind === "bid" ? maxFontScale.grid : undefined}
+              maxFontSizeMultiplier={item.kind === "bid" ? maxFontScale.grid : maxScale}
               color={tint?.foreground}
               isCentered
             >

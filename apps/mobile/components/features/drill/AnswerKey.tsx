@@ -19,7 +19,7 @@ const LABEL_WIDTH = 54;
 /** The correct answer, and any answer that it is compared with. */
 export function AnswerKey({ rows }: { rows: readonly AnswerKeyRow[] }): ReactNode {
   const colors = useColors();
-  const { isTall, hasLargeText } = useViewport();
+  const { isTall, isNarrow, hasLargeText } = useViewport();
   const labelScale = Math.min(useAppTheme().fontScale, maxFontScale.button);
 
   function renderRow({ label, answer, isCorrect, outcome }: AnswerKeyRow): ReactNode {
@@ -28,7 +28,7 @@ export function AnswerKey({ rows }: { rows: readonly AnswerKeyRow[] }): ReactNod
       <View
         key={label}
         accessible
-        style={[styles.row, (hasLargeText || !outcome) && styles.wrapping]}
+        style={[styles.row, (hasLargeText || isNarrow || !outcome) && styles.wrapping]}
       >
         <AppText
           variant="row"
@@ -42,7 +42,12 @@ export function AnswerKey({ rows }: { rows: readonly AnswerKeyRow[] }): ReactNod
           {answer}
         </AppText>
         {outcome !== undefined && (
-          <AppText variant="row" color={color} maxFontSizeMultiplier={maxFontScale.button}>
+          <AppText
+            variant="row"
+            color={color}
+            maxFontSizeMultiplier={maxFontScale.button}
+            style={styles.outcome}
+          >
             {outcome}
           </AppText>
         )}
@@ -59,6 +64,7 @@ export function AnswerKey({ rows }: { rows: readonly AnswerKeyRow[] }): ReactNod
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
+  outcome: { marginLeft: "auto" },
   wrapping: { flexWrap: "wrap" },
   growing: { flexGrow: 1, flexShrink: 1 },
   inset: {

@@ -15,7 +15,7 @@ interface AnsweredDealProps
   extends Pick<DealTableProps, "diagram" | "frame" | "isRevealed" | "cardOutlines"> {
   readonly heading: string;
   readonly auction?: TableAuction;
-  /** Leaves out `heading` and `auction`, to fit above the open feedback sheet. */
+  /** Leaves out `auction`, and usually `heading`, to fit above the open feedback sheet. */
   readonly isCompact: boolean;
   /** Marks the play as the solution, and not the learner's own. */
   readonly isSolution?: boolean;
@@ -29,19 +29,21 @@ export function AnsweredDeal({
   isSolution,
   ...tableProps
 }: AnsweredDealProps): ReactNode {
-  const { diagram, frame } = tableProps;
-  const { isTall, isWide, hasLimitedHeight } = useViewport();
+  const { diagram, frame, isRevealed } = tableProps;
+  const { isTall, isVeryShort, isWide, hasLimitedHeight } = useViewport();
 
   function getHandFormat(): HandFormat {
     if (isWide) return "panel";
-    if (isCompact || hasLimitedHeight) return "inlineRow";
+    if (isCompact || hasLimitedHeight) return isRevealed || isVeryShort ? "inlineRow" : "row";
     return isTall && !auction ? "panel" : "row";
   }
 
-  const question = !isCompact && (
+  // Without a replay there is no timeline, which leaves room for the heading.
+  const fitsHeading = !isCompact || (!isRevealed && !hasLimitedHeight);
+  const question = fitsHeading && (
     <>
       <AnsweredPrompt text={heading} />
-      {auction && (
+      {auction && !isCompact && (
         <AuctionGrid auction={auction} learnerSeat={getLearnerSeat(diagram)} isAbridged />
       )}
     </>

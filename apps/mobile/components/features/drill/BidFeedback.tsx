@@ -28,10 +28,16 @@ export function BidFeedback({
   const hand = parseHand(item.hand);
   const { points, lengths } = getHandMetrics(hand);
   const partnershipNote = getPartnershipNote(hand);
+  const fitsLargeCards =
+    isWide || (isTall && !hasLargeText && feedbackProps.answer.grade.isCorrect);
   const chart = <OpeningChartView hand={hand} />;
   const handView = (
     <View style={styles.hand}>
-      <IllustrationView illustration={{ hand: item.hand }} isCompact={!isWide} showsPoints />
+      <IllustrationView
+        illustration={{ hand: item.hand }}
+        isCompact={!fitsLargeCards}
+        showsPoints
+      />
     </View>
   );
   return (

@@ -15,7 +15,7 @@ function AnsweredIllustration({
   item: ChoiceItem;
   isCompact: boolean;
 }): ReactNode {
-  const { isShort, isWide, hasLimitedHeight } = useViewport();
+  const { isTall, isShort, isWide, hasLimitedHeight } = useViewport();
   const { prompt, diagram, auction } = item;
   if (diagram)
     return (
@@ -36,20 +36,19 @@ function AnsweredIllustration({
 
   const assertionType = item.assertion?.type;
   const sharesPhoneScreen = isCompact && !isWide;
+  const fitsLargeCards = isTall && !hasLimitedHeight && !item.suitLayout && !(item.hand && auction);
   const fillsTableArea = hasLimitedHeight
     ? isTallIllustration(item)
     : Boolean(item.hand && item.trick);
   return (
-    <>
-      {!(sharesPhoneScreen && fillsTableArea) && <AnsweredPrompt text={prompt} />}
-      <ChoiceTable
-        item={item}
-        showsContextAuction={!sharesPhoneScreen}
-        isCompact={isShort || sharesPhoneScreen}
-        showsPoints={assertionType === "highCardPoints" || assertionType === "bidPromise"}
-        showsWinningCard={assertionType === "trickWinner" || assertionType === "winningCard"}
-      />
-    </>
+    <ChoiceTable
+      item={item}
+      prompt={!(sharesPhoneScreen && fillsTableArea) && <AnsweredPrompt text={prompt} />}
+      showsContextAuction={!sharesPhoneScreen}
+      isCompact={isShort || (sharesPhoneScreen && !fitsLargeCards)}
+      showsPoints={assertionType === "highCardPoints" || assertionType === "bidPromise"}
+      showsWinningCard={assertionType === "trickWinner" || assertionType === "winningCard"}
+    />
   );
 }
 

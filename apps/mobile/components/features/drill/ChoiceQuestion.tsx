@@ -45,7 +45,7 @@ export function ChoiceQuestion({
   if (!hasIllustration(item))
     return (
       <>
-        <View style={styles.promptArea} />
+        <View style={styles.spacer} />
         <PromptTable>
           <Prompt text={item.prompt} isLarge />
         </PromptTable>
@@ -53,23 +53,17 @@ export function ChoiceQuestion({
     );
   const areCardsOptions = item.cards?.every((card) => item.options.includes(formatCard(card)));
   const isCompact = optionRowCount > 2 && isTallIllustration(item);
+  const isPromptLarge = !isCompact && item.prompt.length <= MAX_LARGE_PROMPT_LENGTH;
   return (
-    <>
-      <View style={styles.promptArea}>
-        <Prompt
-          text={item.prompt}
-          isLarge={!isCompact && item.prompt.length <= MAX_LARGE_PROMPT_LENGTH}
-        />
-      </View>
-      <ChoiceTable
-        item={item}
-        isCompact={isCompact}
-        onPressCard={areCardsOptions ? (card) => onAnswer(formatCard(card)) : undefined}
-      />
-    </>
+    <ChoiceTable
+      item={item}
+      prompt={<Prompt text={item.prompt} isLarge={isPromptLarge} />}
+      isCompact={isCompact}
+      onPressCard={areCardsOptions ? (card) => onAnswer(formatCard(card)) : undefined}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  promptArea: { flexGrow: 1, justifyContent: "center" },
+  spacer: { flexGrow: 1 },
 });

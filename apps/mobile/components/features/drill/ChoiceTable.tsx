@@ -12,15 +12,17 @@ import { spacing } from "@/theme/tokens";
 
 interface ChoiceTableProps extends Omit<IllustrationViewProps, "illustration"> {
   readonly item: ChoiceItem;
+  readonly prompt: ReactNode;
   readonly showsContextAuction?: boolean;
 }
 
 /** A prompt with one of these words seats the learner South. */
 const LEARNER_PATTERN = /\b(you|your|partner)\b/i;
 
-/** An item's illustration on felt. An auction that only gives context goes above the felt. */
+/** A prompt above its illustration on felt. An auction that only gives context goes above the felt. */
 export function ChoiceTable({
   item,
+  prompt,
   showsContextAuction = true,
   ...viewProps
 }: ChoiceTableProps): ReactNode {
@@ -28,6 +30,7 @@ export function ChoiceTable({
   const learnerSeat = LEARNER_PATTERN.test(item.prompt) ? "S" : undefined;
   return (
     <>
+      {prompt && <View style={[styles.prompt, item.trick && styles.trickPrompt]}>{prompt}</View>}
       {showsContextAuction && item.auction && !illustration.auction && (
         <AuctionGrid auction={item.auction} learnerSeat={learnerSeat} isAbridged />
       )}
@@ -48,6 +51,9 @@ export function PromptTable({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  prompt: { flexGrow: 1, justifyContent: "center" },
+  // A trick does not spread, so its prompt takes an equal share of the spare height.
+  trickPrompt: { flexGrow: 3 },
   belowRim: {
     paddingHorizontal: spacing.lg,
     paddingTop: 2 * spacing.xxl,

@@ -38,7 +38,7 @@ export function PlayFeedback({
 
   const isSolution = replay.isManual && !isCorrect;
   const dealProps = {
-    heading: isSolution ? `The solution starts with the ${formatCard(item.answer)}.` : item.prompt,
+    heading: isSolution ? `Solution: play the ${formatCard(item.answer)}` : item.prompt,
     diagram: item.diagram,
     auction: item.auction,
     frame: replay.frame,

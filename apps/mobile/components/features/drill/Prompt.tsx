@@ -17,6 +17,11 @@ interface PromptTextProps {
   readonly maxScale: number;
 }
 
+/** On the smallest phones a question stops growing sooner, to keep its cards on the screen. */
+export function useMaxQuestionScale(): number {
+  return useViewport().isVeryShort ? maxFontScale.button : maxFontScale.text;
+}
+
 function PromptText({ text, variant, maxScale }: PromptTextProps): ReactNode {
   const lineWidth = useViewport().columnWidth - 4 * layout.pageMargin;
   const fontSize = textVariants[variant].fontSize * Math.min(useAppTheme().fontScale, maxScale);
@@ -29,15 +34,15 @@ function PromptText({ text, variant, maxScale }: PromptTextProps): ReactNode {
 
 /** The question, which takes the screen reader's focus. It is large where the screen has room. */
 export function Prompt({ text, isLarge }: { text: string; isLarge: boolean }): ReactNode {
-  const { isShort } = useViewport();
+  const { isShort, hasLimitedHeight } = useViewport();
   const largeVariant = isShort ? "subheading" : "heading";
-  const smallVariant = isShort ? "rowTitle" : "subheading";
+  const smallVariant = hasLimitedHeight ? "rowTitle" : "subheading";
   return (
     <View ref={useScreenReaderFocus()} accessible role="heading" aria-label={toSpokenText(text)}>
       <PromptText
         text={text}
         variant={isLarge ? largeVariant : smallVariant}
-        maxScale={maxFontScale.text}
+        maxScale={useMaxQuestionScale()}
       />
     </View>
   );

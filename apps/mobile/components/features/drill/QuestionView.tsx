@@ -20,7 +20,7 @@ interface QuestionViewProps {
 }
 
 function QuestionTable({ item, onAnswer }: QuestionViewProps): ReactNode {
-  const { isVeryShort, isWide } = useViewport();
+  const { isVeryShort, isWide, hasLargeText } = useViewport();
   if (item.kind === "bid") return <BidQuestion item={item} />;
   if (item.kind === "mc") return <ChoiceQuestion item={item} onAnswer={onAnswer} />;
   const { prompt, diagram, auction } = item;
@@ -30,7 +30,7 @@ function QuestionTable({ item, onAnswer }: QuestionViewProps): ReactNode {
       prompt={prompt}
       diagram={diagram}
       auction={auction}
-      handFormat={isCrowded && !isShortEnding(diagram) ? "row" : "cards"}
+      handFormat={hasLargeText || (isCrowded && !isShortEnding(diagram)) ? "row" : "cards"}
       onPlayCard={onAnswer}
     />
   );
@@ -40,7 +40,7 @@ function QuestionTable({ item, onAnswer }: QuestionViewProps): ReactNode {
 export function QuestionView({ item, isAnswered = false, onAnswer }: QuestionViewProps): ReactNode {
   const colors = useColors();
   // Large text pushes the learner's hand below the screen.
-  const playHintLabel = useViewport().hasLargeText ? "Your cards" : "More";
+  const playHintLabel = useViewport().hasLargeText ? "All your cards" : "More";
   const marginBottom = Math.max(useSafeAreaInsets().bottom, spacing.sm);
   return (
     <HintedScrollView

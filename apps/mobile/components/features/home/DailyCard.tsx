@@ -39,7 +39,7 @@ interface DailyCardProps {
 export function DailyCard({ session, isDone, dueCount }: DailyCardProps): ReactNode {
   const { hero, cardFace, cardInk } = useColors();
   const { openPath } = useAppNavigation();
-  const { columnWidth, pictureScale, isNarrow, hasLargeText } = useViewport();
+  const { columnWidth, pictureScale, isNarrow, isWide, hasLargeText } = useViewport();
   const description = isDone
     ? `Done for today${dueCount > 0 ? `\n${formatNumber(dueCount)} still due` : ""}`
     : describeSession(session, !isNarrow);
@@ -47,7 +47,11 @@ export function DailyCard({ session, isDone, dueCount }: DailyCardProps): ReactN
     <TouchablePanel
       label={`Start the Daily session, ${description}`}
       onPress={() => openPath("/daily")}
-      style={[styles.card, { backgroundColor: hero.center, borderColor: hero.center }]}
+      style={[
+        styles.card,
+        isWide && { padding: spacing.xxl },
+        { backgroundColor: hero.center, borderColor: hero.center },
+      ]}
     >
       <Glow center={hero.center} edge={hero.edge} originX="80%" />
       <View style={styles.text}>

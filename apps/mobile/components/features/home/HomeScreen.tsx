@@ -43,7 +43,7 @@ function StreakBadge({ dayCount }: { dayCount: number }): ReactNode {
 
 export function HomeScreen(): ReactNode {
   const { openPath } = useAppNavigation();
-  const { isWide, hasLargeText } = useViewport();
+  const { isWide, pictureScale, hasLargeText } = useViewport();
   const gap = isWide ? spacing.lg : spacing.sm;
   const progress = useProgress();
   const today = useToday();
@@ -56,7 +56,7 @@ export function HomeScreen(): ReactNode {
         <AppText
           role="heading"
           variant="title"
-          maxFontSizeMultiplier={maxFontScale.fixed}
+          maxFontSizeMultiplier={pictureScale}
           style={styles.wordmark}
         >
           Tenace

@@ -29,7 +29,7 @@ function describeFailure(failure: LoadFailure, name: string): { title: string; d
     case "newerFormat":
       return {
         title: "Please update Tenace",
-        detail: `A newer version of Tenace saved your ${name}. Update it in your app store to carry on where you left off.`,
+        detail: `A newer version of Tenace saved your ${name}. Get the update from your app store to carry on where you left off.`,
       };
   }
 }

@@ -47,10 +47,6 @@ export function PaywallScreen({ nextPath }: { nextPath: string | undefined }): R
     if (isFinished && isFocused) leavePaywall();
   }, [isFinished, isFocused]);
 
-  useEffect(() => {
-    if (outcome === "Cancelled") setToast(STORE_NOTICES.Cancelled);
-  }, [outcome, setToast]);
-
   const failureSheet = <StoreFailureSheet outcome={outcome} onClose={clearOutcome} />;
   if (hasRedundantSubscription) {
     return (

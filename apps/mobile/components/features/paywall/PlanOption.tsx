@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Product } from "@/billing/billing";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { TouchablePanel } from "@/components/ui/Panel";
-import { Row } from "@/components/ui/Row";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
@@ -26,10 +25,16 @@ export function PlanOption({
   onSelect,
 }: PlanOptionProps): ReactNode {
   const { gold } = useColors().tints;
-  const { isTall } = useViewport();
+  const { isTall, hasLargeText, pictureScale } = useViewport();
   const name = PLAN_NAMES[product.id];
   const price = formatPlanPrice(product);
   const detail = isCurrent ? "Current plan" : describePlanOffer(product);
+  const textProps = { maxFontSizeMultiplier: maxFontScale.button };
+  const priceText = (
+    <AppText variant="button" {...textProps}>
+      {price}
+    </AppText>
+  );
   return (
     <TouchablePanel
       role="radio"
@@ -39,31 +44,49 @@ export function PlanOption({
       onPress={onSelect}
       style={[
         styles.option,
+        { paddingVertical: isTall ? spacing.md * pictureScale : spacing.xs },
         isSelected && { backgroundColor: gold.background, borderColor: gold.foreground },
       ]}
     >
-      <Row
-        isDense={!isTall}
-        isLeadingRequired
-        title={name}
-        detail={detail}
-        leading={
-          isSelected ? (
-            <Icon name="checkmark-circle" color={gold.foreground} />
-          ) : (
-            <Icon name={isCurrent ? "ribbon-outline" : "ellipse-outline"} />
-          )
-        }
-        status={
-          <AppText variant="button" maxFontSizeMultiplier={maxFontScale.button}>
-            {price}
+      {isSelected ? (
+        <Icon name="checkmark-circle" color={gold.foreground} />
+      ) : (
+        <Icon name={isCurrent ? "ribbon-outline" : "ellipse-outline"} />
+      )}
+      <View style={styles.text}>
+        <View style={styles.heading}>
+          <AppText variant="rowTitle" {...textProps}>
+            {name}
           </AppText>
-        }
-      />
+          {hasLargeText && priceText}
+        </View>
+        <AppText
+          variant={isCurrent ? "detailBold" : "detail"}
+          isSecondary={!isCurrent}
+          {...textProps}
+        >
+          {detail}
+        </AppText>
+      </View>
+      {!hasLargeText && priceText}
     </TouchablePanel>
   );
 }
 
 const styles = StyleSheet.create({
-  option: { paddingVertical: 0, paddingHorizontal: spacing.md, borderWidth: 2 },
+  option: {
+    minHeight: 60,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingHorizontal: spacing.md,
+    borderWidth: 2,
+  },
+  text: { flex: 1 },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
 });

@@ -8,7 +8,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
 import { TextButton } from "@/components/ui/TextButton";
 import { useServices } from "@/services/services";
-import { spacing } from "@/theme/tokens";
+import { maxFontScale, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { PaywallLayout } from "./PaywallLayout";
 import { PlanOption } from "./PlanOption";
@@ -18,6 +18,14 @@ import { describePlanTerms } from "./planText";
 interface PlanPickerProps extends StoreActions {
   /** The subscription that the learner already has. */
   readonly currentProductId: ProductId | null;
+}
+
+function Terms({ children }: { children: string }): ReactNode {
+  return (
+    <AppText variant="detail" isSecondary isCentered maxFontSizeMultiplier={maxFontScale.button}>
+      {children}
+    </AppText>
+  );
 }
 
 /** The plans at the store's prices, and the button that buys the selected one. */
@@ -45,9 +53,9 @@ export function PlanPicker({
           isDisabled={isFetching}
           onPress={() => void refetch()}
         />
-        <AppText variant="detail" isSecondary isCentered>
+        <Terms>
           Subscriptions renew automatically until you cancel them in your store account.
-        </AppText>
+        </Terms>
       </PaywallLayout>
     );
   }
@@ -93,9 +101,7 @@ export function PlanPicker({
             isBusy={pendingKind === "purchase"}
             onPress={() => runAction({ kind: "purchase", productId: selectedProduct.id })}
           />
-          <AppText variant="detail" isSecondary isCentered>
-            {describePlanTerms(selectedProduct)}
-          </AppText>
+          <Terms>{describePlanTerms(selectedProduct)}</Terms>
         </>
       )}
     </PaywallLayout>

@@ -2,8 +2,8 @@ import type { StoreOutcome } from "@/billing/useStoreActions";
 import type { NoticeContent } from "@/components/ui/Notice";
 
 export const STORE_NOTICES: Record<StoreOutcome, NoticeContent> = {
-  Purchased: { icon: "checkmark-circle", tint: "green", message: "Tenace Plus is yours." },
-  Restored: { icon: "checkmark-circle", tint: "green", message: "Your purchase is restored." },
+  Purchased: { icon: "checkmark-circle", tint: "green", message: "Plus is unlocked" },
+  Restored: { icon: "checkmark-circle", tint: "green", message: "Purchase restored" },
   NothingToRestore: {
     icon: "information-circle",
     tint: "blue",
@@ -12,7 +12,7 @@ export const STORE_NOTICES: Record<StoreOutcome, NoticeContent> = {
   Cancelled: {
     icon: "information-circle",
     tint: "blue",
-    message: "You were not charged.",
+    message: "Canceled. Nothing has changed.",
   },
   Pending: {
     icon: "hourglass-outline",

@@ -12,7 +12,7 @@ export function useOpenTerms(): () => void {
   const setToast = useToast();
   return () => {
     openBrowserAsync(STORE_TERMS_URL).catch(() =>
-      setToast({ icon: "alert-circle", tint: "red", message: "We could not open a browser." }),
+      setToast({ icon: "alert-circle", tint: "red", message: "No browser opened" }),
     );
   };
 }

@@ -42,6 +42,7 @@ export function GlossaryList(): ReactNode {
       <View style={styles.search}>
         <SearchField label="Search the glossary" query={query} onChangeQuery={changeQuery} />
       </View>
+      <Separator />
       <FlatList
         ref={listRef}
         data={searchGlossary(query)}

@@ -1,9 +1,11 @@
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 import { Screen, ScreenBody } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { ChoicePills } from "@/components/ui/ChoicePills";
 import { Panel, PanelHeading } from "@/components/ui/Panel";
 import { RowSection } from "@/components/ui/Section";
+import { spacing } from "@/theme/tokens";
 import { OpeningChartView } from "../table/OpeningChartView";
 import { ConventionsAdvice } from "./ConventionsAdvice";
 import { Definition } from "./Definition";
@@ -51,12 +53,14 @@ export function ReferenceScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Reference" />
-      <ChoicePills
-        groupLabel="Reference pages"
-        labels={PAGE_LABELS}
-        selectedValue={pageId}
-        onSelect={setPageId}
-      />
+      <View style={{ paddingBottom: spacing.xs }}>
+        <ChoicePills
+          groupLabel="Reference pages"
+          labels={PAGE_LABELS}
+          selectedValue={pageId}
+          onSelect={setPageId}
+        />
+      </View>
       {pageId === "glossary" ? <GlossaryList /> : <SummaryPage key={pageId} summaryId={pageId} />}
     </Screen>
   );

@@ -51,7 +51,7 @@ export function SummaryTable({ title, note, columns, rows }: TableSection): Reac
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.xs },
+  row: { flexDirection: "row", alignItems: "center", paddingVertical: spacing.sm },
   label: { flex: 1 },
   note: { paddingVertical: spacing.sm },
   cell: { width: "26%", textAlign: "right" },

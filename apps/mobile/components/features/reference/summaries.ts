@@ -83,7 +83,7 @@ export const SUMMARIES: Record<SummaryId, readonly (ListSection | TableSection)[
         ],
         ["Top of an interior sequence", "The jack from K J 10."],
         ["Top of a doubleton", "The 8 from 8 3."],
-        ["Low from three to an honor", "The 4 from Q 7 4."],
+        ["Low from three with an honor", "The 4 from Q 7 4."],
         ["Otherwise fourth best", "The 5 from K 9 7 5 2."],
       ],
     },

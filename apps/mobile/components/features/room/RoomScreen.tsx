@@ -22,6 +22,7 @@ import { ROOM_APPEARANCES } from "./roomAppearance";
 
 export function RoomScreen({ room }: { room: Room }): ReactNode {
   const { goBack, openPath } = useAppNavigation();
+
   const progress = useProgress();
   const { hasLargeText } = useViewport();
   const hasPlus = useHasPlus();
@@ -67,7 +68,8 @@ export function RoomScreen({ room }: { room: Room }): ReactNode {
         <ScreenFooter>
           {completedCount > 0 && !hasLargeText && (
             <AppText
-              variant="rowTitle"
+              variant="row"
+              isSecondary
               isCentered
               style={{ marginTop: spacing.sm }}
             >{`Up next: ${nextLesson.loadPack().title}`}</AppText>

@@ -6,7 +6,7 @@ export const ROOM_APPEARANCES: Record<RoomId, IconAppearance> = {
   auction: { icon: "chatbubbles-outline", tint: "blue" },
   declarer: { icon: "trophy-outline", tint: "green" },
   defense: { icon: "shield-half-outline", tint: "orange" },
-  conventions: { icon: "git-branch-outline", tint: "blue" },
+  conventions: { icon: "people-outline", tint: "blue" },
   "advanced-play": { icon: "bulb-outline", tint: "green" },
   duplicate: { icon: "podium-outline", tint: "gold" },
 };

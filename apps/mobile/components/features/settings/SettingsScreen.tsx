@@ -27,7 +27,7 @@ export function SettingsScreen(): ReactNode {
   function resetProgress(): void {
     progressStore.setState(EMPTY_PROGRESS);
     setIsConfirmingReset(false);
-    setToast({ icon: "checkmark-circle", tint: "green", message: "Your progress is reset." });
+    setToast({ icon: "checkmark-circle", tint: "green", message: "Progress is reset" });
   }
 
   return (

@@ -20,6 +20,8 @@ interface CompassProps {
   readonly bottomSeat?: Seat;
   /** Spreads the seats over the parent's spare height. */
   readonly isSpread?: boolean;
+  /** Limits the spread between a seat and the center. */
+  readonly maxGap?: number;
   readonly renderSeat: (seat: Seat, edge: TableEdge) => ReactNode;
   /** The center of the table. */
   readonly children?: ReactNode;
@@ -29,10 +31,14 @@ interface CompassProps {
 export function Compass({
   bottomSeat = "S",
   isSpread = false,
+  maxGap,
   renderSeat,
   children,
 }: CompassProps): ReactNode {
-  const spacerStyle = [styles.spacer, { height: useViewport().isShort ? spacing.xs : spacing.sm }];
+  const spacerStyle = [
+    styles.spacer,
+    { height: useViewport().isShort ? spacing.xs : spacing.sm, maxHeight: maxGap },
+  ];
   const renderEdge = (edge: TableEdge): ReactNode =>
     renderSeat(getEdgeSeat(bottomSeat, edge), edge);
   return (

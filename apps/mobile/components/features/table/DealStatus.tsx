@@ -29,7 +29,7 @@ export function DealStatus({ diagram, tally, isSolution }: DealStatusProps): Rea
   const maxScale = Math.max(1, Math.min(tableWidth / SHORT_ROW_WIDTH, maxFontScale.grid));
   const isNarrow = tableWidth < ROW_WIDTH * Math.min(useAppTheme().fontScale, maxScale);
   const trump = getTrumpSuit(diagram.contract);
-  const trumpLabel = trump ? `Trump ${SUIT_SYMBOLS[trump]}` : "No trump";
+  const trumpLabel = trump ? `Trump ${SUIT_SYMBOLS[trump]}` : "Notrump";
   const { declarerTrickCount, defenderTrickCount } = tally;
   const [ownCount, opposingCount] = isSameSide(getLearnerSeat(diagram), diagram.declarer)
     ? [declarerTrickCount, defenderTrickCount]

@@ -59,7 +59,7 @@ export function DealTable({
   cardOutlines,
 }: DealTableProps): ReactNode {
   const colors = useColors();
-  const { isNarrow, isShort, isVeryShort, hasLargeText } = useViewport();
+  const { isNarrow, hasLimitedHeight, isVeryShort, hasLargeText } = useViewport();
   const handScale = isShortEnding(diagram) && handFormat === "cards" ? "large" : "medium";
   const learnerSeat = getLearnerSeat(diagram);
   const isFaceUp = (seat: Seat): boolean => isRevealed || diagram.visibleSeats.includes(seat);
@@ -132,7 +132,7 @@ export function DealTable({
       {(choice || isRevealed || frame.trick.cards.length > 0) && (
         <TrickView
           trick={frame.trick}
-          scale={hasPanel || isShort ? "small" : handScale}
+          scale={hasPanel || hasLimitedHeight ? "small" : handScale}
           bottomSeat={learnerSeat}
           pendingSeat={frame.seatToPlay}
           cardOutlines={cardOutlines ?? winnerOutline}

@@ -70,6 +70,7 @@ export function IllustrationView({
       {trick && (
         <Compass
           isSpread
+          maxGap={spacing.xl}
           renderSeat={(seat, edge) =>
             !(hand && seat === "S") && (
               <SeatMarker

@@ -1,7 +1,7 @@
 import { parseHand, parsePartialHand } from "@tenace/bridge-engine";
 import { renderHook } from "@testing-library/react-native";
 import { setWindowMetrics } from "@/test/device";
-import { calculateHandLayout, type HandLayout, SUIT_GAP } from "./handLayout";
+import { calculateHandLayout, type HandLayout, MIN_SUIT_GAP } from "./handLayout";
 import { useTableMetrics } from "./tableMetrics";
 
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -36,7 +36,7 @@ test("a tappable card is at least 44 points tall on a short screen", () => {
 test("a longer row narrows its cards to fit the screen", () => {
   const { slotWidth } = layOutOnSmallPhone("S:AKJ5 H:KQ42 D:QJ73 C:9");
 
-  expect(8 * slotWidth + SUIT_GAP).toBeLessThanOrEqual(SMALL_PHONE.width);
+  expect(8 * slotWidth + MIN_SUIT_GAP).toBeLessThanOrEqual(SMALL_PHONE.width);
 });
 
 test.each([

@@ -23,7 +23,7 @@ const FRAME_WIDTH = 2 * (spacing.sm + 1) + spacing.xs;
 const MIN_LINE_EM = 5;
 
 /** Thirteen cards and four symbols, with their spaces. */
-const HAND_ROW_EM = 14.4;
+const HAND_ROW_EM = 15.2;
 
 function estimateLineEm(ranks: string): number {
   return [...ranks].reduce(

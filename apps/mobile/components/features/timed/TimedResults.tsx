@@ -23,7 +23,10 @@ export function TimedResults({
   const figures = [
     { label: "Score", value: String(results.tally.correctCount) },
     { label: "Accuracy", value: formatPercent(getAccuracy(results.tally)) },
-    { label: isNewBest ? "Previous best" : "Best", value: String(previousBestScore) },
+    {
+      label: isNewBest ? "Previous best" : "Best",
+      value: previousBestScore > 0 ? String(previousBestScore) : "–",
+    },
   ];
   return (
     <Summary
