@@ -53,7 +53,7 @@ test.describe("Timed", () => {
     await app.tapControl("Timed challenge");
     await app.tapControl("Start");
 
-    await app.answerItems(listTimedItems(10), { missCount: 2 });
+    await app.answerTimedItems(listTimedItems(10), { missCount: 2 });
     await page.clock.fastForward(TIMED_DURATION_MS);
     await app.expectText("New best");
     await page.reload();

@@ -70,6 +70,18 @@ export class AppDriver {
     }
   }
 
+  /** Like `answerItems` for a timed run, which moves on from a correct answer by itself. */
+  async answerTimedItems(items: readonly Item[], { missCount = 0 } = {}): Promise<void> {
+    await this.answerItems(items.slice(0, missCount), { missCount });
+    for (const item of items.slice(missCount)) {
+      await this.answerItem(item, { isCorrect: true });
+      await this.expectText(/^You (chose|played)/);
+      await this.waitForRender();
+      await this.advancePausedClock(2 * TAP_INTERVAL_MS);
+      await expect(this.getText("Correct")).toBeHidden();
+    }
+  }
+
   /** Drags one finger across the card, at phone size. */
   async swipeCoachingCard(direction: "left" | "right"): Promise<void> {
     // A trial tap waits until the screen accepts touches.

@@ -22,7 +22,13 @@ import {
   renderDueItem,
 } from "./fixtures";
 import { LAUNCH_TIME, readStoredProgress, renderApp } from "./renderApp";
-import { answerItems, tapControl, tapCorrectAnswer, tapWrongAnswer } from "./taps";
+import {
+  answerItems,
+  answerTimedItems,
+  tapControl,
+  tapCorrectAnswer,
+  tapWrongAnswer,
+} from "./taps";
 
 const UNSTARTED_ROOM_LABEL = /^(Card|Auction|Declarer|Defense) room, 0% complete$/;
 const OFFLINE_MESSAGE = "Store unreachable, try again";
@@ -100,7 +106,7 @@ test("eight correct answers in 90 seconds are stored as a new best", async () =>
   await renderApp({ plan: "yearly" });
   await tapControl("Timed challenge");
   await tapControl("Start");
-  await answerItems(listTimedItems(8));
+  await answerTimedItems(listTimedItems(8));
 
   await advanceTime(90_000);
 

@@ -132,7 +132,7 @@ describe("after the answer", () => {
 
   test.each([
     { side: "declarer", correctOutcome: /^\d+ tricks, made$/, wrongOutcome: /, down \w+$/ },
-    { side: "a defender", correctOutcome: /, they fail$/, wrongOutcome: /, they make it$/ },
+    { side: "a defender", correctOutcome: /, they go down$/, wrongOutcome: /, they make it$/ },
   ])(
     "the outcomes of both cards are worded for $side",
     async ({ side, correctOutcome, wrongOutcome }) => {

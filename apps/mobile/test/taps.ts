@@ -3,8 +3,9 @@ import { chooseAnswer } from "@tenace/dev/sampleProgress";
 import { formatAnswer } from "@tenace/learning-engine";
 import { fireEventAsync, screen } from "@testing-library/react-native";
 import type { ReactTestInstance } from "react-test-renderer";
+import { BRIEF_FEEDBACK_MS } from "@/components/features/drill/BriefFeedback";
 import { toSpokenText } from "@/text/spokenText";
-import { waitUntilInteractive } from "./device";
+import { advanceTime, waitUntilInteractive } from "./device";
 
 /** A control's spoken label, such as "1 notrump". */
 export type Label = string | RegExp;
@@ -48,6 +49,19 @@ export async function answerItems(items: readonly Item[], { missCount = 0 } = {}
   for (const [index, item] of items.entries()) {
     await tapControl(getAnswerLabel(item, index >= missCount));
     await tapControl("Next");
+  }
+}
+
+/** Like `answerItems` for a timed run, which moves on from a correct answer by itself. */
+export async function answerTimedItems(
+  items: readonly Item[],
+  { missCount = 0 } = {},
+): Promise<void> {
+  await answerItems(items.slice(0, missCount), { missCount });
+  for (const item of items.slice(missCount)) {
+    await tapCorrectAnswer(item);
+    await advanceTime(BRIEF_FEEDBACK_MS);
+    await waitUntilInteractive();
   }
 }
 

@@ -8,7 +8,7 @@ import { joinNumberGroups } from "@/text/lineBreaks";
 import { advanceTime, setAppState, suspendAndResume } from "./device";
 import { getTimeAfterLaunch, listTimedItems } from "./fixtures";
 import { readStoredProgress, renderApp, type TestApp } from "./renderApp";
-import { answerItems, tapControl, tapCorrectAnswer, tapWrongAnswer } from "./taps";
+import { answerTimedItems, tapControl, tapCorrectAnswer, tapWrongAnswer } from "./taps";
 
 const RUN_ITEMS = listTimedItems(4);
 const FIRST_RUN_ITEM = getElement(RUN_ITEMS, 0);
@@ -41,14 +41,24 @@ describe("a run", () => {
     expect(screen.getByLabelText("80 seconds left")).toBeOnTheScreen();
   });
 
-  test("moves on from its brief feedback without a tap", async () => {
+  test("moves on from a correct answer without a button", async () => {
+    await startRun();
+
+    await tapCorrectAnswer(FIRST_RUN_ITEM);
+    expect(screen.queryByLabelText("Next")).not.toBeOnTheScreen();
+
+    await advanceTime(BRIEF_FEEDBACK_MS);
+    expect(screen.getByText(getElement(RUN_ITEMS, 1).prompt)).toBeOnTheScreen();
+  });
+
+  test("waits for a tap after a miss", async () => {
     await startRun();
 
     await tapWrongAnswer(FIRST_RUN_ITEM);
+    await advanceTime(10_000);
     expect(screen.getByText("Incorrect")).toBeOnTheScreen();
 
-    await advanceTime(BRIEF_FEEDBACK_MS.incorrect);
-    expect(screen.queryByText("Incorrect")).not.toBeOnTheScreen();
+    await tapControl("Next");
     expect(screen.getByText(getElement(RUN_ITEMS, 1).prompt)).toBeOnTheScreen();
   });
 
@@ -86,7 +96,7 @@ describe("a run", () => {
 describe("the results", () => {
   test("score one for each correct answer, with no penalty for a wrong one", async () => {
     await startRun();
-    await answerItems(RUN_ITEMS, { missCount: 1 });
+    await answerTimedItems(RUN_ITEMS, { missCount: 1 });
 
     await tapControl("Close");
 
@@ -117,7 +127,7 @@ describe("the results", () => {
 
   test("keep the previous best after a tie", async () => {
     await startRun(PREVIOUS_BEST);
-    await answerItems(RUN_ITEMS.slice(0, PREVIOUS_BEST.score));
+    await answerTimedItems(RUN_ITEMS.slice(0, PREVIOUS_BEST.score));
 
     await tapControl("Close");
 

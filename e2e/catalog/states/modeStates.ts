@@ -152,7 +152,11 @@ export const MODE_STATES: readonly ScreenState[] = [
   {
     name: "timed-results-new-best",
     url: FIRST_TIMED_URL,
-    steps: ["Start", answerItems(TIMED_ITEMS, { missCount: 2 }), advanceClock(TIMED_DURATION_MS)],
+    steps: [
+      "Start",
+      (app) => app.answerTimedItems(TIMED_ITEMS, { missCount: 2 }),
+      advanceClock(TIMED_DURATION_MS),
+    ],
     expectedText: "3 of 5 correct",
   },
   {

@@ -14,7 +14,7 @@ function describeDeclarerOutcome(trickCount: number, overtrickCount: number): st
 }
 
 function describeDefenderOutcome(trickCount: number, overtrickCount: number): string {
-  return `You take ${trickCount}, they ${overtrickCount >= 0 ? "make it" : "fail"}`;
+  return `You take ${trickCount}, they ${overtrickCount >= 0 ? "make it" : "go down"}`;
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "@/theme/tokens";
+import { spacing, type TextVariant } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -8,6 +8,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 interface RowProps {
   readonly title: string;
+  readonly titleVariant?: TextVariant;
   readonly titleColor?: string;
   readonly detail?: string;
   /** An icon, left out where large text needs the whole of a narrow screen. */
@@ -27,6 +28,7 @@ interface TouchableRowProps extends RowProps, Pick<TouchableProps, "onPress" | "
 
 export function Row({
   title,
+  titleVariant = "rowTitle",
   titleColor,
   detail,
   leading,
@@ -40,7 +42,7 @@ export function Row({
     <View style={[styles.row, { paddingVertical: spacing.md * pictureScale }]}>
       {!(hasLargeText && isNarrow) && leading}
       <View style={styles.text}>
-        <AppText variant="rowTitle" color={titleColor}>
+        <AppText variant={titleVariant} color={titleColor}>
           {title}
         </AppText>
         {detail !== undefined && (

@@ -18,7 +18,7 @@ interface SheetProps {
   readonly children: ReactNode;
 }
 
-const ENTRANCE_OFFSET = 240;
+const ENTRANCE_OFFSET = 80;
 /** Less than the distance at which a scroll view starts to scroll. */
 const DRAG_START_DISTANCE = 6;
 const SWIPE_DISTANCE = 48;

@@ -2,11 +2,13 @@ import { createContext, type ReactNode, useEffect, useReducer } from "react";
 import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useRequiredContext } from "@/services/useRequiredContext";
-import { layout, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { Entrance } from "./Entrance";
 import { Notice, type NoticeContent } from "./Notice";
 
 const TOAST_DURATION_MS = 3500;
+/** Covers a title, and fits between the header's buttons on the narrowest phone. */
+const TOAST_WIDTH = 224;
 
 /** Shows a toast, or hides the current one for null. */
 type SetToast = (toast: NoticeContent | null) => void;
@@ -33,6 +35,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     { toast: null, toastId: 0 },
   );
 
+  const { pictureScale } = useViewport();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -45,7 +48,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={setToast}>
       {children}
       {toast && (
-        <Entrance key={toastId} offsetY={-16} style={[styles.toast, { top: insets.top }]}>
+        <Entrance
+          key={toastId}
+          offsetY={-16}
+          style={[styles.toast, { top: insets.top, width: TOAST_WIDTH * pictureScale }]}
+        >
           <Notice {...toast} isCompact />
         </Entrance>
       )}
@@ -57,9 +64,7 @@ const styles = StyleSheet.create({
   toast: {
     position: "absolute",
     alignSelf: "center",
-    width: "100%",
-    maxWidth: layout.maxColumnWidth,
-    paddingHorizontal: layout.minTouchSize + spacing.xs,
+
     pointerEvents: "none",
   },
 });

@@ -28,7 +28,7 @@ export function CoachingCardView({ card }: { card: CoachingCard }): ReactNode {
           <Glow center={felt.highlight} edge={felt.shade} originX="60%" />
           <TableInsetContext value={TABLE_INSET}>
             {hasIllustration(card) ? (
-              <IllustrationView illustration={card} isCompact />
+              <IllustrationView illustration={card} isCompact={!isWide} />
             ) : (
               <View style={styles.ornament}>
                 <CardFan cards={["SA", "HQ"]} cardWidth={64} />

@@ -2,12 +2,9 @@ import { getLearnerSeat, type TableAuction } from "@tenace/content";
 import type { ReactNode } from "react";
 import { AuctionGrid } from "@/components/features/table/AuctionGrid";
 import { DealStatus } from "@/components/features/table/DealStatus";
-import {
-  DealTable,
-  type DealTableProps,
-  type HandFormat,
-} from "@/components/features/table/DealTable";
+import { DealTable, type DealTableProps } from "@/components/features/table/DealTable";
 import { FeltArea } from "@/components/features/table/FeltArea";
+import type { HandFormat } from "@/components/features/table/useDealLayout";
 import { useViewport } from "@/theme/useViewport";
 import { AnsweredPrompt } from "./Prompt";
 
@@ -17,24 +14,32 @@ interface AnsweredDealProps
   readonly auction?: TableAuction;
   /** Leaves out `auction`, and usually `heading`, to fit above the open feedback sheet. */
   readonly isCompact: boolean;
+  /** Set when the sheet has a long explanation to show. */
+  readonly isCrowded?: boolean;
   /** Marks the play as the solution, and not the learner's own. */
   readonly isSolution?: boolean;
 }
+
+/** A shorter screen gives the height of the two row labels to a long explanation. */
+const MIN_CROWDED_ROW_HEIGHT = 800;
 
 /** A deal above its feedback. Where not everything fits on the screen, the table comes first. */
 export function AnsweredDeal({
   heading,
   auction,
   isCompact,
+  isCrowded = false,
   isSolution,
   ...tableProps
 }: AnsweredDealProps): ReactNode {
   const { diagram, frame, isRevealed } = tableProps;
-  const { isTall, isVeryShort, isWide, hasLimitedHeight } = useViewport();
+  const { safeHeight, isTall, isVeryShort, isWide, hasLimitedHeight } = useViewport();
 
   function getHandFormat(): HandFormat {
     if (isWide) return "panel";
-    if (isCompact || hasLimitedHeight) return isRevealed || isVeryShort ? "inlineRow" : "row";
+    if (isVeryShort || (isCompact && isCrowded && safeHeight < MIN_CROWDED_ROW_HEIGHT))
+      return "inlineRow";
+    if (isCompact || hasLimitedHeight) return "row";
     return isTall && !auction ? "panel" : "row";
   }
 

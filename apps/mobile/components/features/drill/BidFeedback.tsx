@@ -28,6 +28,8 @@ export function BidFeedback({
   const hand = parseHand(item.hand);
   const { points, lengths } = getHandMetrics(hand);
   const partnershipNote = getPartnershipNote(hand);
+  // The paragraph written for the item takes the height of the chips, whose facts the text gives too.
+  const hasWrittenText = item.explanation !== "";
   const fitsLargeCards =
     isWide || (isTall && !hasLargeText && feedbackProps.answer.grade.isCorrect);
   const chart = <OpeningChartView hand={hand} />;
@@ -46,12 +48,14 @@ export function BidFeedback({
       compactTable={handView}
       fullTable={isShort && hasLargeText ? handView : <BidQuestion item={item} isAnswered />}
     >
-      <ChipGroup>
-        <Chip tint="gold" label={`${points} HCP`} />
-        <Chip tint="purple" label={formatShape(lengths)} />
-        <Chip tint="blue" label={`Rule: ${OPENING_RULE_NAMES[getOpeningBid(hand).ruleId]}`} />
-      </ChipGroup>
-      {isTall ? <Section title="Where this hand sits">{chart}</Section> : chart}
+      {!hasWrittenText && (
+        <ChipGroup>
+          <Chip tint="gold" label={`${points} HCP`} />
+          <Chip tint="purple" label={formatShape(lengths)} />
+          <Chip tint="blue" label={`Rule: ${OPENING_RULE_NAMES[getOpeningBid(hand).ruleId]}`} />
+        </ChipGroup>
+      )}
+      {isTall && !hasWrittenText ? <Section title="Where this hand sits">{chart}</Section> : chart}
       {partnershipNote && (
         <Callout icon="people-outline" tint="blue">
           <AppText variant="row">{partnershipNote}</AppText>

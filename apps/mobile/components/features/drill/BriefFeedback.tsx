@@ -1,15 +1,21 @@
 import type { DrillAnswer } from "@tenace/learning-engine";
 import { formatAnswer } from "@tenace/learning-engine";
-import { type ReactNode, useEffect, useEffectEvent } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AppButton } from "@/components/ui/AppButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { SheetEdge } from "@/components/ui/Sheet";
-import { TextButton } from "@/components/ui/TextButton";
+import { spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { describeChoice } from "./answerText";
 import { Verdict } from "./Verdict";
 
-export const BRIEF_FEEDBACK_MS = { correct: 700, incorrect: 2000 } as const;
+export const BRIEF_FEEDBACK_MS = 700;
 
-/** The verdict over the answer buttons. It moves on by itself, unless a screen reader is on. */
+/**
+ * The verdict over the answer buttons. It either moves on by itself or has a button, never both,
+ * because a late tap on the button would answer the next question.
+ */
 export function BriefFeedback({
   answer,
   onNext,
@@ -18,17 +24,24 @@ export function BriefFeedback({
   onNext: () => void;
 }): ReactNode {
   const { isCorrect } = answer.grade;
+  const [waitsForTap, setWaitsForTap] = useState(!isCorrect);
   const handleTimeout = useEffectEvent(async () => {
-    if (!(await AccessibilityInfo.isScreenReaderEnabled())) onNext();
+    if (await AccessibilityInfo.isScreenReaderEnabled()) setWaitsForTap(true);
+    else onNext();
   });
   useEffect(() => {
-    const timeoutId = setTimeout(
-      handleTimeout,
-      BRIEF_FEEDBACK_MS[isCorrect ? "correct" : "incorrect"],
-    );
+    if (waitsForTap) return;
+    const timeoutId = setTimeout(handleTimeout, BRIEF_FEEDBACK_MS);
     return () => clearTimeout(timeoutId);
-  }, [isCorrect]);
+  }, [waitsForTap]);
 
+  const { isNarrow, hasLargeText } = useViewport();
+  const nextButton =
+    isNarrow && hasLargeText ? (
+      <IconButton icon="arrow-forward" label="Next" onPress={onNext} />
+    ) : (
+      <AppButton label="Next" onPress={onNext} style={styles.next} />
+    );
   return (
     <SheetEdge>
       <View style={styles.row}>
@@ -41,12 +54,13 @@ export function BriefFeedback({
           }
           isDetailBold={!isCorrect}
         />
-        <TextButton label="Next" onPress={onNext} />
+        {waitsForTap && nextButton}
       </View>
     </SheetEdge>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  next: { minWidth: "26%" },
 });

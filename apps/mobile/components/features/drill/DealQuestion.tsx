@@ -15,9 +15,9 @@ import {
 import { getQuestionFrame, listEarlierTrickFrames, type TableFrame } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import type { HandFormat } from "@/components/features/table/DealTable";
 import { FeltArea } from "@/components/features/table/FeltArea";
 import { describeTrick } from "@/components/features/table/spokenTable";
+import type { HandFormat } from "@/components/features/table/useDealLayout";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
 import { spacing } from "@/theme/tokens";
 import { AuctionGrid } from "../table/AuctionGrid";

@@ -6,10 +6,7 @@ import { AnswerKey } from "./AnswerKey";
 import { getCorrectAnswerRow, listOutcomeRows } from "./answerKeyRows";
 import { ReviewNote } from "./ReviewNote";
 
-/**
- * The correct answer, the reason for it, and when the item comes back. `children` follow the first
- * paragraph of the reason.
- */
+/** The correct answer, the reason for it, any `children`, and when the item comes back. */
 export function Explanation({
   answer,
   children,
@@ -23,18 +20,16 @@ export function Explanation({
   // After a miss the outcomes also give the correct card, where they leave room for the reason.
   const areOutcomesFirst =
     outcomeRows.length > 0 && !grade.isCorrect && !isVeryShort && !hasLargeText;
-  const [firstText = "", ...laterParagraphs] = children
-    ? grade.explanation.split("\n\n")
-    : [grade.explanation];
+
   return (
     <>
       {!grade.isCorrect && (
         <AnswerKey rows={areOutcomesFirst ? outcomeRows : [getCorrectAnswerRow(item)]} />
       )}
-      <LessonText markdown={firstText} />
+      <LessonText markdown={grade.explanation} />
       {outcomeRows.length > 0 && !areOutcomesFirst && <AnswerKey rows={outcomeRows} />}
       {children}
-      {laterParagraphs.length > 0 && <LessonText markdown={laterParagraphs.join("\n\n")} />}
+
       <ReviewNote change={reviewChange} />
     </>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { hasIllustration } from "@/components/features/table/illustrationShape";
 import { AppButton, type AppButtonProps } from "@/components/ui/AppButton";
 import { ButtonPair } from "@/components/ui/ButtonPair";
+import { Entrance } from "@/components/ui/Entrance";
 import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { IconButton } from "@/components/ui/IconButton";
 import { ScrollingSheetBody, Sheet, SheetBody, SheetFooter } from "@/components/ui/Sheet";
@@ -114,7 +115,7 @@ export function FeedbackLayout({
           contentStyle={styles.growing}
           fadeColor={colors.surface}
         >
-          {fitsTable && <View style={styles.table}>{compactTable}</View>}
+          {fitsTable && <Entrance style={styles.table}>{compactTable}</Entrance>}
           <Sheet header={header} onSwipeDown={toggleSheet} style={!fitsTable && styles.growing}>
             <SheetBody>{explanation}</SheetBody>
           </Sheet>
@@ -122,7 +123,7 @@ export function FeedbackLayout({
       ) : (
         <>
           {isExpanded ? (
-            <View style={styles.table}>{compactTable}</View>
+            <Entrance style={styles.table}>{compactTable}</Entrance>
           ) : (
             <HintedScrollView
               style={styles.fill}

@@ -66,7 +66,7 @@ export function PlayFeedback({
   return (
     <FeedbackLayout
       {...feedbackProps}
-      compactTable={<AnsweredDeal {...dealProps} isCompact />}
+      compactTable={<AnsweredDeal {...dealProps} isCompact isCrowded={!isCorrect} />}
       fullTable={<AnsweredDeal {...dealProps} isCompact={false} />}
       tableControls={timeline}
       tableAction={{ ...playbackButton, onPress: replay.togglePlayback }}

@@ -23,11 +23,12 @@ export function useMaxQuestionScale(): number {
 }
 
 function PromptText({ text, variant, maxScale }: PromptTextProps): ReactNode {
-  const lineWidth = useViewport().columnWidth - 4 * layout.pageMargin;
+  const { columnWidth, hasLargeText } = useViewport();
+  const lineWidth = columnWidth - 4 * layout.pageMargin;
   const fontSize = textVariants[variant].fontSize * Math.min(useAppTheme().fontScale, maxScale);
   return (
     <AppText variant={variant} isCentered maxFontSizeMultiplier={maxScale} style={styles.prompt}>
-      {joinFinalWords(text, lineWidth / (fontSize * CHARACTER_WIDTH_EM))}
+      {hasLargeText ? text : joinFinalWords(text, lineWidth / (fontSize * CHARACTER_WIDTH_EM))}
     </AppText>
   );
 }

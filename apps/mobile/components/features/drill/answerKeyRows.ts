@@ -62,5 +62,7 @@ export function listOutcomeRows({ item, grade }: DrillAnswer): AnswerKeyRow[] {
 
   // After a correct answer, the comparison is with the first wrong card that has its own reason.
   const wrongCard = Object.keys(item.wrongAnswerExplanations).find(isCard);
-  return wrongCard ? [chosenRow, createRow("Instead", wrongCard, false)] : [chosenRow];
+  return wrongCard
+    ? [chosenRow, createRow("But if", wrongCard, false)]
+    : [{ ...chosenRow, label: "Result" }];
 }

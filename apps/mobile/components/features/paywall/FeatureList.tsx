@@ -22,7 +22,7 @@ export function FeatureList({ isDense, isSummarized }: FeatureListProps): ReactN
       </AppText>
     );
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, isDense && { gap: spacing.xs }]}>
       {Object.values(PLUS_FEATURES).map(({ icon, tint, benefit }) => (
         <View key={benefit} style={styles.row}>
           <TintedIcon icon={icon} tint={tint} size={isDense ? 28 : 34} />

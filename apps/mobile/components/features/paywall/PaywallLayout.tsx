@@ -23,9 +23,12 @@ interface PaywallLayoutProps {
 export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutProps): ReactNode {
   const colors = useColors();
   const { openPath } = useAppNavigation();
-  const { isTall, hasLimitedHeight, isVeryShort, isWide, hasLargeText } = useViewport();
+  const { isTall, isShort, isVeryShort, isWide, hasLargeText } = useViewport();
   const openTerms = useOpenTerms();
 
+  // A subscriber's footer can hold a notice too.
+  const isHeadingMinimal = isSubscriber && isVeryShort;
+  const phoneCardWidth = isShort ? 37 : 52;
   const footer = (
     <>
       {children}
@@ -47,19 +50,21 @@ export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutPr
             <AppText role="heading" variant="title">
               Tenace Plus
             </AppText>
-            {!(isSubscriber && isVeryShort) && (
+            {!isHeadingMinimal && (
               <AppText variant="row" isSecondary maxFontSizeMultiplier={maxFontScale.button}>
                 {isSubscriber ? "Change your plan." : "The four rooms stay free."}
               </AppText>
             )}
           </View>
-          {!hasLargeText && !isVeryShort && (
-            <CardFan cards={["SA", "SQ"]} cardWidth={isWide ? 120 : 52} />
+          {!hasLargeText && !isHeadingMinimal && (
+            <CardFan cards={["SA", "SQ"]} cardWidth={isWide ? 120 : phoneCardWidth} />
           )}
         </View>
-        {!isSubscriber && <FeatureList isDense={!isTall} isSummarized={hasLimitedHeight} />}
+        {!isSubscriber && (
+          <FeatureList isDense={!isTall} isSummarized={isVeryShort || hasLargeText} />
+        )}
         {plans}
-        {hasLargeText && footer}
+        {hasLargeText && <View style={styles.scrollingFooter}>{footer}</View>}
       </HintedScrollView>
       <ScreenFooter hasFade={false}>{!hasLargeText && footer}</ScreenFooter>
     </>
@@ -76,6 +81,7 @@ const styles = StyleSheet.create({
   },
   wideBody: { gap: spacing.lg, paddingBottom: spacing.xl },
   heading: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  scrollingFooter: { gap: spacing.sm, marginTop: spacing.sm },
   links: {
     flexDirection: "row",
     justifyContent: "center",

@@ -64,5 +64,5 @@ export function ScoreHero({
 
 const styles = StyleSheet.create({
   hero: { alignItems: "center", gap: spacing.lg, paddingBottom: spacing.xs },
-  headline: { alignItems: "center", gap: spacing.xs },
+  headline: { alignItems: "center", gap: spacing.sm },
 });

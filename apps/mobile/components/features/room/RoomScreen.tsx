@@ -24,7 +24,7 @@ export function RoomScreen({ room }: { room: Room }): ReactNode {
   const { goBack, openPath } = useAppNavigation();
 
   const progress = useProgress();
-  const { hasLargeText } = useViewport();
+  const { hasLargeText, isNarrow } = useViewport();
   const hasPlus = useHasPlus();
   const { completedCount, lessonCount, percent, nextLesson } = getRoomProgress(progress, room.id);
   const appearance = ROOM_APPEARANCES[room.id];
@@ -50,6 +50,7 @@ export function RoomScreen({ room }: { room: Room }): ReactNode {
       <ScreenBody reachesBottomEdge={!nextLesson}>
         <Row
           title={room.goal}
+          titleVariant={hasLargeText || isNarrow ? "rowTitle" : "subheading"}
           detail={`${completedCount} of ${formatCount(lessonCount, "lesson")}`}
           leading={<TintedIcon {...appearance} size={56} />}
         >

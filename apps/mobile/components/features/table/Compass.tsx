@@ -20,8 +20,10 @@ interface CompassProps {
   readonly bottomSeat?: Seat;
   /** Spreads the seats over the parent's spare height. */
   readonly isSpread?: boolean;
-  /** Limits the spread between a seat and the center. */
-  readonly maxGap?: number;
+  /** The least distance from the top and bottom seats to the center, unless the screen is short. */
+  readonly gap?: number;
+  /** Lets a wide side push the center aside. */
+  readonly hasUnequalSides?: boolean;
   readonly renderSeat: (seat: Seat, edge: TableEdge) => ReactNode;
   /** The center of the table. */
   readonly children?: ReactNode;
@@ -31,14 +33,16 @@ interface CompassProps {
 export function Compass({
   bottomSeat = "S",
   isSpread = false,
-  maxGap,
+  gap = spacing.sm,
+  hasUnequalSides = false,
   renderSeat,
   children,
 }: CompassProps): ReactNode {
   const spacerStyle = [
-    styles.spacer,
-    { height: useViewport().isShort ? spacing.xs : spacing.sm, maxHeight: maxGap },
+    isSpread && styles.spacer,
+    { height: useViewport().isShort ? spacing.xs : gap },
   ];
+  const sideStyle = [styles.side, { flexBasis: hasUnequalSides ? "auto" : 0 } as const];
   const renderEdge = (edge: TableEdge): ReactNode =>
     renderSeat(getEdgeSeat(bottomSeat, edge), edge);
   return (
@@ -46,13 +50,13 @@ export function Compass({
       {renderEdge("top")}
       <View style={spacerStyle} />
       <View style={styles.middle}>
-        <View style={styles.side}>{renderEdge("left")}</View>
+        <View style={sideStyle}>{renderEdge("left")}</View>
         {children}
-        <View style={styles.side}>{renderEdge("right")}</View>
+        <View style={sideStyle}>{renderEdge("right")}</View>
       </View>
       <View style={spacerStyle} />
       {renderEdge("bottom")}
-      <View style={styles.endSpacer} />
+      {isSpread && <View style={styles.endSpacer} />}
     </View>
   );
 }
@@ -63,11 +67,12 @@ const styles = StyleSheet.create({
   spacer: { flexGrow: 2 },
   endSpacer: { flexGrow: 1 },
   middle: {
+    zIndex: 1,
     alignSelf: "stretch",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
   },
-  side: { flex: 1, alignItems: "center" },
+  side: { flexGrow: 1, flexShrink: 1, alignItems: "center" },
 });

@@ -29,7 +29,8 @@ export function DealStatus({ diagram, tally, isSolution }: DealStatusProps): Rea
   const maxScale = Math.max(1, Math.min(tableWidth / SHORT_ROW_WIDTH, maxFontScale.grid));
   const isNarrow = tableWidth < ROW_WIDTH * Math.min(useAppTheme().fontScale, maxScale);
   const trump = getTrumpSuit(diagram.contract);
-  const trumpLabel = trump ? `Trump ${SUIT_SYMBOLS[trump]}` : "Notrump";
+  const trumpLabel = trump && `Trump ${SUIT_SYMBOLS[trump]}`;
+  const middleLabel = isSolution ? "Solution" : trumpLabel;
   const { declarerTrickCount, defenderTrickCount } = tally;
   const [ownCount, opposingCount] = isSameSide(getLearnerSeat(diagram), diagram.declarer)
     ? [declarerTrickCount, defenderTrickCount]
@@ -41,11 +42,13 @@ export function DealStatus({ diagram, tally, isSolution }: DealStatusProps): Rea
         tint="purple"
         label={`${formatContract(diagram.contract)} by ${SEAT_NAMES[diagram.declarer]}`}
       />
-      <Chip
-        maxFontSizeMultiplier={maxScale}
-        tint={isSolution ? "blue" : "gold"}
-        label={isSolution ? "Solution" : trumpLabel}
-      />
+      {middleLabel && (
+        <Chip
+          maxFontSizeMultiplier={maxScale}
+          tint={isSolution ? "blue" : "gold"}
+          label={middleLabel}
+        />
+      )}
       <Chip
         maxFontSizeMultiplier={maxScale}
         tint="green"

@@ -2,7 +2,6 @@ import {
   getPartner,
   getTrumpSuit,
   getWinningCard,
-  parsePartialHand,
   SEAT_NAMES,
   SEATS,
   type Seat,
@@ -13,19 +12,15 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useColors } from "@/theme/AppThemeProvider";
 import { useViewport } from "@/theme/useViewport";
-import { Compass, getEdgeSeat, type TableEdge } from "./Compass";
+import { Compass, type TableEdge } from "./Compass";
 import { HandPanel, HandRow } from "./HandPanel";
 import { HandView } from "./HandView";
-import { isShortEnding } from "./illustrationShape";
 import { Nameplate } from "./Nameplate";
 import { type CardChoice, PlayableHand } from "./PlayableHand";
 import { SeatMarker } from "./SeatMarker";
 import { describeHand } from "./spokenTable";
 import { type CardOutlines, TrickView } from "./TrickView";
-import { usePanelLayout } from "./tableMetrics";
-
-/** From the tallest: cards, a suit on each line, a row under its label, or a row beside it. */
-export type HandFormat = "cards" | "panel" | "row" | "inlineRow";
+import { type HandFormat, useDealLayout } from "./useDealLayout";
 
 export interface DealTableProps {
   readonly diagram: Diagram;
@@ -59,29 +54,33 @@ export function DealTable({
   cardOutlines,
 }: DealTableProps): ReactNode {
   const colors = useColors();
-  const { isNarrow, hasLimitedHeight, isVeryShort, hasLargeText } = useViewport();
-  const handScale = isShortEnding(diagram) && handFormat === "cards" ? "large" : "medium";
+  const { isNarrow, isVeryShort, hasLargeText } = useViewport();
   const learnerSeat = getLearnerSeat(diagram);
-  const isFaceUp = (seat: Seat): boolean => isRevealed || diagram.visibleSeats.includes(seat);
-  const sideSeats = [getEdgeSeat(learnerSeat, "left"), getEdgeSeat(learnerSeat, "right")];
-  const panelSeats = (handFormat === "panel" ? SEATS : sideSeats).filter(isFaceUp);
-  const hasPanel = panelSeats.length > 0;
-  const panelLayout = usePanelLayout(
-    panelSeats.map((seat) => parsePartialHand(diagram.deal[seat])),
-  );
+  const faceUpSeats: readonly Seat[] = isRevealed ? SEATS : diagram.visibleSeats;
+  const {
+    handScale,
+    trickScale,
+    panelSeats,
+    panelLayout,
+    rowHands,
+    hasWidePanel,
+    hasSeatsInOneRow,
+  } = useDealLayout(diagram, faceUpSeats, handFormat);
 
   function renderSeat(seat: Seat, edge: TableEdge): ReactNode {
     const role = getSeatRole(seat, learnerSeat, diagram.declarer);
-    if (!isFaceUp(seat) && edge === "top" && isVeryShort && hasPanel) return null;
-    if (!isFaceUp(seat))
+    if (!faceUpSeats.includes(seat)) {
+      const isTopOfShortScreen = isVeryShort && edge === "top";
+      if (isTopOfShortScreen && panelSeats.length > 0) return null;
       return (
         <SeatMarker
           seat={seat}
           edge={edge}
-          caption={isVeryShort && edge === "top" ? undefined : role}
+          caption={hasSeatsInOneRow || isTopOfShortScreen ? undefined : role}
           hasCardBacks={isOpeningLead(diagram)}
         />
       );
+    }
 
     const hand = frame.hands[seat];
     const label = role ? `${SEAT_NAMES[seat]} · ${role}` : SEAT_NAMES[seat];
@@ -98,6 +97,7 @@ export function DealTable({
     if (handFormat !== "cards" && seat !== playableSeat)
       return (
         <HandRow
+          dealtHands={rowHands}
           label={handFormat === "inlineRow" ? shortLabel : label}
           isLabelInline={handFormat === "inlineRow"}
           spokenLabel={label}
@@ -127,12 +127,27 @@ export function DealTable({
     frame.seatToPlay === null
       ? { [getWinningCard(frame.trick, getTrumpSuit(diagram.contract))]: colors.cardOutline.winner }
       : undefined;
+  if (hasSeatsInOneRow)
+    return (
+      <Compass
+        isSpread
+        bottomSeat={learnerSeat}
+        renderSeat={(seat, edge) => edge !== "top" && renderSeat(seat, edge)}
+      >
+        {renderSeat(getPartner(learnerSeat), "top")}
+      </Compass>
+    );
   return (
-    <Compass isSpread bottomSeat={learnerSeat} renderSeat={renderSeat}>
+    <Compass
+      isSpread
+      hasUnequalSides={hasWidePanel}
+      bottomSeat={learnerSeat}
+      renderSeat={renderSeat}
+    >
       {(choice || isRevealed || frame.trick.cards.length > 0) && (
         <TrickView
           trick={frame.trick}
-          scale={hasPanel || hasLimitedHeight ? "small" : handScale}
+          scale={trickScale}
           bottomSeat={learnerSeat}
           pendingSeat={frame.seatToPlay}
           cardOutlines={cardOutlines ?? winnerOutline}

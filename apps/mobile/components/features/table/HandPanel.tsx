@@ -5,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { formatRanks } from "@/text/holdings";
 import { useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing, textVariants } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import type { PanelLayout } from "./panelLayout";
 import { calculateRowFontSize } from "./panelLayout";
 import { describeHand } from "./spokenTable";
@@ -16,11 +17,12 @@ interface HandPanelProps {
   readonly hand: Hand;
 }
 
+const SUIT_PAIRS = [SUITS.slice(0, 2), SUITS.slice(2)];
 const SUIT_SPACING = 10;
 /** A row's padding, border and the gaps between its suits. */
 const ROW_FRAME_WIDTH = 2 * (spacing.sm + 1) + 3 * SUIT_SPACING;
 /** Every word gets the width of "Partner", so that opposite hands have the same type size. */
-const INLINE_LABEL_WIDTHS = { letter: 20, word: 74 };
+const INLINE_LABEL_WIDTHS = { letter: 20, word: 72 };
 
 function HandFrame({
   spokenLabel,
@@ -72,17 +74,30 @@ export function HandPanel({
   );
 }
 
-/** A face-up hand with its suits in a row. `isLabelInline` puts a short label in that row too. */
+interface HandRowProps extends HandPanelProps {
+  /** Puts a short label in the same row. */
+  readonly isLabelInline: boolean;
+  /** The hands as dealt. The type fits them all, so that it is the same at every seat and trick. */
+  readonly dealtHands: readonly Hand[];
+}
+
+/** A face-up hand with its suits in a row. With large text the minors may wrap to a second line. */
 export function HandRow({
   label,
   isLabelInline,
+  dealtHands,
   ...frameProps
-}: HandPanelProps & { isLabelInline: boolean }): ReactNode {
+}: HandRowProps): ReactNode {
+  const { columnWidth, hasLargeText } = useViewport();
   const { tableWidth, maxRankFontSize } = useTableMetrics();
+  const wraps = hasLargeText && !isLabelInline;
+  const maxWidth = isLabelInline ? columnWidth - spacing.sm : tableWidth - spacing.sm;
   const labelWidth = isLabelInline ? INLINE_LABEL_WIDTHS[label.length > 1 ? "word" : "letter"] : 0;
-  const fontSize = calculateRowFontSize(tableWidth - ROW_FRAME_WIDTH - labelWidth, maxRankFontSize);
+  const fontSize = wraps
+    ? maxRankFontSize
+    : calculateRowFontSize(dealtHands, maxWidth - ROW_FRAME_WIDTH - labelWidth, maxRankFontSize);
   return (
-    <HandFrame {...frameProps} style={isLabelInline && styles.inline}>
+    <HandFrame {...frameProps} style={[isLabelInline && styles.inline, { maxWidth }]}>
       <AppText
         variant="label"
         isSecondary
@@ -92,10 +107,16 @@ export function HandRow({
         {label}
       </AppText>
       <View style={styles.suits}>
-        {SUITS.map((suit) => (
-          <AppText key={suit} variant="rowTitle" fixedSize={fontSize}>
-            {`${SUIT_SYMBOLS[suit]} ${formatRanks(frameProps.hand, suit)}`}
-          </AppText>
+        {SUIT_PAIRS.map((suits) => (
+          <View key={suits[0]} style={styles.suits}>
+            {suits.map((suit) => (
+              <AppText
+                key={suit}
+                variant="rowTitle"
+                fixedSize={fontSize}
+              >{`${SUIT_SYMBOLS[suit]} ${formatRanks(frameProps.hand, suit)}`}</AppText>
+            ))}
+          </View>
         ))}
       </View>
     </HandFrame>

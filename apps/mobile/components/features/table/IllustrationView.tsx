@@ -62,15 +62,14 @@ export function IllustrationView({
   const hand = handText === undefined ? undefined : parseHand(handText);
   const defaultSeat = diagram ? getLearnerSeat(diagram) : hand && "S";
   return (
-    <View style={[styles.illustration, trick && styles.growing]}>
+    <View style={styles.illustration}>
       {auction && <AuctionGrid auction={auction} learnerSeat={learnerSeat ?? defaultSeat} />}
       {diagram && <StaticDeal diagram={diagram} />}
       {suitLayout && <SuitLayoutView suitLayout={suitLayout} scale={scale} />}
       {boardScores && <BoardScoresView boardScores={boardScores} />}
       {trick && (
         <Compass
-          isSpread
-          maxGap={spacing.xl}
+          gap={isCompact ? spacing.sm : spacing.xl}
           renderSeat={(seat, edge) =>
             !(hand && seat === "S") && (
               <SeatMarker
@@ -116,5 +115,4 @@ export function IllustrationView({
 
 const styles = StyleSheet.create({
   illustration: { alignItems: "center", gap: spacing.md },
-  growing: { flexGrow: 1 },
 });

@@ -2,7 +2,7 @@ import { SEAT_NAMES, type Seat } from "@tenace/bridge-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { useColors } from "@/theme/AppThemeProvider";
+import { useAppTheme, useColors } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing, textVariants } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { isSideEdge, type TableEdge } from "./Compass";
@@ -30,6 +30,10 @@ export function SeatMarker({
   const colors = useColors();
   const { pictureScale } = useViewport();
   const size = SEAT_MARKER_SIZE * pictureScale;
+  // A side caption takes no height, which keeps its marker level with the opposite one.
+  const captionHeight =
+    textVariants.detail.lineHeight * Math.min(useAppTheme().fontScale, maxFontScale.grid) +
+    spacing.xs / 2;
   const circleColors = isActive
     ? { backgroundColor: colors.active, borderColor: colors.tints.blue.foreground }
     : { backgroundColor: colors.surface, borderColor: colors.strongBorder };
@@ -74,7 +78,7 @@ export function SeatMarker({
           variant="detail"
           isSecondary
           maxFontSizeMultiplier={maxFontScale.grid}
-          style={isSideEdge(edge) && styles.sideCaption}
+          style={isSideEdge(edge) && { marginBottom: -captionHeight }}
         >
           {caption}
         </AppText>
@@ -85,8 +89,7 @@ export function SeatMarker({
 
 const styles = StyleSheet.create({
   marker: { alignItems: "center", gap: spacing.xs / 2 },
-  // Keeps the marker level with the opposite one, which may have no caption.
-  sideCaption: { marginBottom: -textVariants.detail.lineHeight - spacing.xs / 2 },
+
   circle: {
     alignItems: "center",
     justifyContent: "center",

@@ -50,9 +50,16 @@ export function TrickView({
       { left: (x + 1) * (size.width + GAP), top: ((y + 1) * (size.height + GAP)) / 2 },
     ];
     if (card) {
+      const face = <PlayingCard card={card} {...size} outlineColor={cardOutlines?.[card]} />;
+      if (card !== trick.cards.at(-1))
+        return (
+          <View key={card} style={slotStyle}>
+            {face}
+          </View>
+        );
       return (
         <Entrance key={card} offsetX={x * spacing.xxl} offsetY={y * spacing.xxl} style={slotStyle}>
-          <PlayingCard card={card} {...size} outlineColor={cardOutlines?.[card]} />
+          {face}
         </Entrance>
       );
     }
@@ -71,7 +78,7 @@ export function TrickView({
       accessible
       role="group"
       aria-label={describeTrick(trick)}
-      style={{ width: 3 * size.width + 2 * GAP, height: 2 * size.height + GAP }}
+      style={{ zIndex: 1, width: 3 * size.width + 2 * GAP, height: 2 * size.height + GAP }}
     >
       {TABLE_EDGES.map(renderSlot)}
     </View>

@@ -22,9 +22,6 @@ const FRAME_WIDTH = 2 * (spacing.sm + 1) + spacing.xs;
 /** Room for the longest label, "Dummy (W)". */
 const MIN_LINE_EM = 5;
 
-/** Thirteen cards and four symbols, with their spaces. */
-const HAND_ROW_EM = 15.2;
-
 function estimateLineEm(ranks: string): number {
   return [...ranks].reduce(
     (sum, character) => sum + (CHARACTER_EMS[character] ?? DIGIT_EM),
@@ -36,9 +33,16 @@ function fitFontSize(lineEm: number, width: number, maxFontSize: number): number
   return Math.max(textVariants.label.fontSize, Math.min(Math.floor(width / lineEm), maxFontSize));
 }
 
-/** Returns the largest type in which a whole hand fits in `width`. */
-export function calculateRowFontSize(width: number, maxFontSize: number): number {
-  return fitFontSize(HAND_ROW_EM, width, maxFontSize);
+/** Returns the largest type in which each of `hands` fits on one line of `width`. */
+export function calculateRowFontSize(
+  hands: readonly Hand[],
+  width: number,
+  maxFontSize: number,
+): number {
+  const rowEms = hands.map((hand) =>
+    SUITS.reduce((sum, suit) => sum + estimateLineEm(` ${formatRanks(hand, suit)}`), 0),
+  );
+  return fitFontSize(Math.max(MIN_LINE_EM, ...rowEms), width, maxFontSize);
 }
 
 /** Sizes the panels of `hands` alike, in the largest type that keeps each suit on one line. */

@@ -47,11 +47,15 @@ export function useTableMetrics(): TableMetrics {
   };
 }
 
-/** Fits the panels of `hands` beside a trick of small cards. */
-export function usePanelLayout(hands: readonly Hand[]): PanelLayout {
+/** Fits the panels of `hands` in `widthFraction` of the space beside a trick of small cards. */
+export function usePanelLayout(hands: readonly Hand[], widthFraction: number): PanelLayout {
   const { cardSizes, maxRankFontSize } = useTableMetrics();
   const trickWidth = 3 * cardSizes.small.width;
   const gapsWidth = 6 * spacing.xs;
   const rowWidth = useViewport().columnWidth - use(TableInsetContext);
-  return calculatePanelLayout(hands, (rowWidth - trickWidth - gapsWidth) / 2, maxRankFontSize);
+  return calculatePanelLayout(
+    hands,
+    (rowWidth - trickWidth - gapsWidth) * widthFraction,
+    maxRankFontSize,
+  );
 }
