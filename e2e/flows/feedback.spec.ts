@@ -9,6 +9,7 @@ import {
 } from "@tenace/content/test/catalogItems";
 import { buildReplay } from "@tenace/learning-engine";
 import { getLessonPath } from "@/navigation/paths";
+import { ANDROID_PHONE, DEFAULT_PROFILE, SMALL_PHONE } from "../support/displayProfiles";
 import { test } from "../support/fixtures";
 import { COMPLETE_TRICK_PATTERN, findMaximum, getItemUrl } from "../support/sampleContent";
 
@@ -93,4 +94,32 @@ test("the lesson opened from feedback returns to the same question", async ({ ap
 
   await app.expectText("1 of 10");
   await app.expectText("Incorrect");
+});
+
+test.describe("a sheet with a long explanation", () => {
+  const item = findMaximum(PLAY_ITEMS, ({ explanation }) => explanation.length);
+
+  test.beforeEach(async ({ app, page }) => {
+    await app.setDisplay({ ...DEFAULT_PROFILE, device: ANDROID_PHONE });
+    await page.goto(getItemUrl(item));
+    await app.answerItem(item, { isCorrect: false });
+    await app.expectText("More");
+  });
+
+  test("shows all of it when dragged up", async ({ app }) => {
+    await app.dragSheet(-120);
+
+    await expect(app.getControl("More")).toBeHidden();
+    await expect(app.getControl("View table")).toBeVisible();
+  });
+
+  for (const device of [ANDROID_PHONE, SMALL_PHONE]) {
+    test(`collapses when dragged down at width ${device.viewport.width}`, async ({ app }) => {
+      await app.setDisplay({ ...DEFAULT_PROFILE, device });
+
+      await app.dragSheet(120);
+
+      await expect(app.getControl("Explanation")).toBeVisible();
+    });
+  }
 });

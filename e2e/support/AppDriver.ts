@@ -13,6 +13,11 @@ const SCROLL_END_MS = 100;
 const SWIPE_STEP_COUNT = 8;
 const SWIPE_HOLD_MS = 200;
 
+interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
 /**
  * Operates the preview as a learner does, by touch and by accessible name. With a paused clock,
  * time passes only inside these methods, so a toast or a countdown holds still between calls.
@@ -84,13 +89,28 @@ export class AppDriver {
 
   /** Drags one finger across the card, at phone size. */
   async swipeCoachingCard(direction: "left" | "right"): Promise<void> {
+    const [startX, endX] = direction === "left" ? [310, 80] : [80, 310];
+    await this.dragFinger({ x: startX, y: 300 }, { x: endX, y: 300 });
+  }
+
+  /** Drags the feedback sheet by its verdict. */
+  async dragSheet(distanceY: number): Promise<void> {
+    const verdict = this.getText(/^(Correct|Incorrect)$/);
+    await verdict.tap({ trial: true });
+    const { x, y } = await verdict.evaluate((element) => element.getBoundingClientRect().toJSON());
+    await this.dragFinger({ x, y }, { x, y: y + distanceY });
+  }
+
+  private async dragFinger(start: Point, end: Point): Promise<void> {
     // A trial tap waits until the screen accepts touches.
     await this.getControl("Close").tap({ trial: true });
-    const [startX, endX] = direction === "left" ? [310, 80] : [80, 310];
     for (let step = 0; step <= SWIPE_STEP_COUNT; step += 1) {
+      const fraction = step / SWIPE_STEP_COUNT;
       await this.session.send("Input.dispatchTouchEvent", {
         type: step === 0 ? "touchStart" : "touchMove",
-        touchPoints: [{ x: startX + ((endX - startX) * step) / SWIPE_STEP_COUNT, y: 300 }],
+        touchPoints: [
+          { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction },
+        ],
       });
     }
     // Lifting a moving finger starts a fling, and Chromium discards the tap that interrupts one.

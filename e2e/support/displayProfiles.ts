@@ -15,12 +15,12 @@ export const PHONE: Device = {
   viewport: { width: 390, height: 844 },
   insets: { top: 47, bottom: 34 },
 };
-const SMALL_PHONE: Device = {
+export const SMALL_PHONE: Device = {
   viewport: { width: 320, height: 568 },
   insets: { top: 20, bottom: 0 },
 };
 /** With three-button navigation. Its safe area is just tall enough for the regular layouts. */
-const ANDROID_PHONE: Device = {
+export const ANDROID_PHONE: Device = {
   viewport: { width: 360, height: 780 },
   insets: { top: 24, bottom: 48 },
 };

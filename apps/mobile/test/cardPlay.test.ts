@@ -175,6 +175,15 @@ describe("the replay after a wrong card", () => {
     expect(getControl("Solution")).toBeEnabled();
   });
 
+  test("says when it has ended", async () => {
+    await tapControl("View table");
+    await tapControl("Solution");
+
+    await advanceReplay(solutionCards.length);
+
+    expect(screen.getByText(/to the end:|end of the replay/)).toBeOnTheScreen();
+  });
+
   test("pauses and resumes", async () => {
     await tapControl("Solution");
 

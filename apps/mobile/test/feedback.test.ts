@@ -26,7 +26,7 @@ import {
 const SPADE_OPENING = createHandItem("S:AKJ52 H:K4 D:Q73 C:T62");
 
 describe("feedback", () => {
-  test("gives the reason for the wrong option that was chosen", async () => {
+  test("names the wrong option that was chosen, and gives its reason", async () => {
     const item = getElement(
       CATALOG_ITEMS.filter((candidate) => candidate.kind === "mc"),
       0,
@@ -36,7 +36,9 @@ describe("feedback", () => {
 
     await tapWrongAnswer(item);
 
-    expect(screen.getByText(removeInlineMarkup(reason))).toBeOnTheScreen();
+    expect(
+      screen.getByText(`Why not ${chooseAnswer(item, false)}? ${removeInlineMarkup(reason)}`),
+    ).toBeOnTheScreen();
   });
 
   test("follows a tap on a card that is also an option", async () => {

@@ -72,7 +72,7 @@ export function AnswerButtons({ item, onAnswer }: AnswerButtonsProps): ReactNode
             onPress={() => onAnswer(answer)}
             style={[
               styles.button,
-              { flexBasis, minHeight },
+              { flexBasis, minHeight, borderColor: colors.strongBorder },
               columnCount > 1 && styles.narrowButton,
               tint && { backgroundColor: tint.background, borderColor: tint.background },
             ]}

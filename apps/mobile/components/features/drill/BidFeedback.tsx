@@ -28,8 +28,8 @@ export function BidFeedback({
   const hand = parseHand(item.hand);
   const { points, lengths } = getHandMetrics(hand);
   const partnershipNote = getPartnershipNote(hand);
-  // The paragraph written for the item takes the height of the chips, whose facts the text gives too.
-  const hasWrittenText = item.explanation !== "";
+  // On a phone, a paragraph written for the item takes the height of the chips, whose facts the text gives too.
+  const isCrowded = item.explanation !== "" && !isWide;
   const fitsLargeCards =
     isWide || (isTall && !hasLargeText && feedbackProps.answer.grade.isCorrect);
   const chart = <OpeningChartView hand={hand} />;
@@ -48,14 +48,14 @@ export function BidFeedback({
       compactTable={handView}
       fullTable={isShort && hasLargeText ? handView : <BidQuestion item={item} isAnswered />}
     >
-      {!hasWrittenText && (
+      {!isCrowded && (
         <ChipGroup>
           <Chip tint="gold" label={`${points} HCP`} />
           <Chip tint="purple" label={formatShape(lengths)} />
           <Chip tint="blue" label={`Rule: ${OPENING_RULE_NAMES[getOpeningBid(hand).ruleId]}`} />
         </ChipGroup>
       )}
-      {isTall && !hasWrittenText ? <Section title="Where this hand sits">{chart}</Section> : chart}
+      {isTall && !isCrowded ? <Section title="Where this hand sits">{chart}</Section> : chart}
       {partnershipNote && (
         <Callout icon="people-outline" tint="blue">
           <AppText variant="row">{partnershipNote}</AppText>

@@ -4,6 +4,7 @@ import { LessonText } from "@/components/features/glossary/LessonText";
 import { useViewport } from "@/theme/useViewport";
 import { AnswerKey } from "./AnswerKey";
 import { getCorrectAnswerRow, listOutcomeRows } from "./answerKeyRows";
+import { formatExplanation } from "./answerText";
 import { ReviewNote } from "./ReviewNote";
 
 /** The correct answer, the reason for it, any `children`, and when the item comes back. */
@@ -26,7 +27,7 @@ export function Explanation({
       {!grade.isCorrect && (
         <AnswerKey rows={areOutcomesFirst ? outcomeRows : [getCorrectAnswerRow(item)]} />
       )}
-      <LessonText markdown={grade.explanation} />
+      <LessonText markdown={formatExplanation(answer)} />
       {outcomeRows.length > 0 && !areOutcomesFirst && <AnswerKey rows={outcomeRows} />}
       {children}
 

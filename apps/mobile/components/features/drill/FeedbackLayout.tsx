@@ -39,6 +39,9 @@ interface FeedbackLayoutProps extends FeedbackProps {
   readonly children?: ReactNode;
 }
 
+/** An open sheet leaves the table in view. A raised one covers as much of it as its text needs. */
+type SheetPosition = "collapsed" | "open" | "raised";
+
 /**
  * An answered item: its table above a sheet that collapses to show more of the table. Where space
  * is short, the table scrolls away with the sheet, so that the explanation can fill the screen.
@@ -58,8 +61,9 @@ export function FeedbackLayout({
   const { item, grade } = answer;
   const colors = useColors();
   const { isShort, isVeryShort, isNarrow, hasLargeText, hasLimitedHeight } = useViewport();
-  const [isExpanded, setIsExpanded] = useState(true);
-  const toggleSheet = (): void => setIsExpanded(!isExpanded);
+  const [position, setPosition] = useState<SheetPosition>("open");
+  const isExpanded = position !== "collapsed";
+  const toggleSheet = (): void => setPosition(isExpanded ? "collapsed" : "open");
   useAndroidBack(isExpanded, toggleSheet);
 
   const scrollsTable = isVeryShort || hasLargeText;
@@ -71,7 +75,7 @@ export function FeedbackLayout({
   const needsToggle = !isExpanded || !fitsTable || hasIllustration(item);
 
   function runTableAction(): void {
-    if (hasLimitedHeight) setIsExpanded(false);
+    if (isExpanded) setPosition(hasLimitedHeight ? "collapsed" : "open");
     tableAction?.onPress();
   }
 
@@ -123,7 +127,9 @@ export function FeedbackLayout({
       ) : (
         <>
           {isExpanded ? (
-            <Entrance style={styles.table}>{compactTable}</Entrance>
+            <Entrance style={[styles.table, position === "raised" && styles.coverable]}>
+              {compactTable}
+            </Entrance>
           ) : (
             <HintedScrollView
               style={styles.fill}
@@ -136,8 +142,8 @@ export function FeedbackLayout({
           {!(isExpanded && hasLimitedHeight) && tableControls}
           <Sheet
             header={header}
-            onSwipeDown={() => setIsExpanded(false)}
-            onSwipeUp={() => setIsExpanded(true)}
+            onSwipeDown={() => setPosition(position === "raised" ? "open" : "collapsed")}
+            onSwipeUp={() => setPosition(isExpanded ? "raised" : "open")}
           >
             {isExpanded && <ScrollingSheetBody>{explanation}</ScrollingSheetBody>}
           </Sheet>
@@ -165,5 +171,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   growing: { flexGrow: 1 },
   table: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  coverable: { flexBasis: 0, overflow: "hidden" },
   header: { flexDirection: "row", alignItems: "center" },
 });

@@ -1,5 +1,6 @@
 import { formatCard, parseCard } from "@tenace/bridge-engine";
 import type { PlayItem } from "@tenace/content";
+import { describeCardOutcome } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { describeTrick } from "@/components/features/table/spokenTable";
 import { useAnnouncement } from "@/components/ui/useAnnouncement";
@@ -16,6 +17,14 @@ const PLAYBACK_BUTTONS = {
   playing: { label: "Pause", icon: "pause" },
   paused: { label: "Play", icon: "play" },
 } as const;
+
+/** A replay stops once its point is made, which can be before the last trick. */
+function describeReplayEnd(item: PlayItem): string {
+  const outcome = describeCardOutcome(item, item.answer);
+  return outcome
+    ? `With best play to the end: ${outcome.toLowerCase()}.`
+    : "That is the end of the replay.";
+}
 
 export function PlayFeedback({
   item,
@@ -37,8 +46,14 @@ export function PlayFeedback({
   useAnnouncement(isStepping || isTrickComplete ? describeTrick(replay.frame.trick) : null);
 
   const isSolution = replay.isManual && !isCorrect;
+
+  function getHeading(): string {
+    if (replay.isManual && !replay.canStepForward) return describeReplayEnd(item);
+    return isSolution ? `Start with the ${formatCard(item.answer)}.` : item.prompt;
+  }
+
   const dealProps = {
-    heading: isSolution ? `Solution: play the ${formatCard(item.answer)}` : item.prompt,
+    heading: getHeading(),
     diagram: item.diagram,
     auction: item.auction,
     frame: replay.frame,

@@ -1,6 +1,7 @@
 import { type DrillAnswer, type DrillResults, listMisses } from "@tenace/learning-engine";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { formatExplanation } from "@/components/features/drill/answerText";
 import { Screen, ScreenBody, ScreenFooter } from "@/components/layout/Screen";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { TouchableRow } from "@/components/ui/Row";
@@ -62,7 +63,7 @@ export function Summary({
                       detail={describeMiss(miss)}
                       onPress={() => setOpenMiss(miss)}
                     />
-                    {listsExplanations && <LessonText markdown={miss.grade.explanation} />}
+                    {listsExplanations && <LessonText markdown={formatExplanation(miss)} />}
                   </View>
                 ))}
               </RowSection>

@@ -7,6 +7,7 @@ import { motion, radius, textVariants } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { CardRows } from "./CardRows";
 import { type CardSize, PlayingCard } from "./PlayingCard";
+import type { CardOutlines } from "./TrickView";
 import type { CardScale } from "./tableMetrics";
 
 interface HandViewProps {
@@ -15,6 +16,7 @@ interface HandViewProps {
   readonly scale: CardScale;
   /** Adds a badge with its points to each honor. */
   readonly showsPoints?: boolean;
+  readonly cardOutlines?: CardOutlines;
   /** A shortcut for touch. Screen readers use the equivalent answer buttons. */
   readonly onPressCard?: (card: Card) => void;
 }
@@ -27,6 +29,7 @@ export function HandView({
   spokenLabel,
   scale,
   showsPoints = false,
+  cardOutlines,
   onPressCard,
 }: HandViewProps): ReactNode {
   const colors = useColors();
@@ -35,7 +38,7 @@ export function HandView({
 
   function renderCard(card: Card, size: CardSize): ReactNode {
     const points = getCardPoints(card);
-    const face = <PlayingCard card={card} {...size} />;
+    const face = <PlayingCard card={card} {...size} outlineColor={cardOutlines?.[card]} />;
     return (
       <>
         {onPressCard ? (

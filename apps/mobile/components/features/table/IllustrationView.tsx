@@ -1,15 +1,8 @@
-import {
-  type Card,
-  describeCard,
-  getWinningCard,
-  parseHand,
-  type Seat,
-} from "@tenace/bridge-engine";
+import { type Card, describeCard, parseHand, type Seat } from "@tenace/bridge-engine";
 import { type Diagram, getLearnerSeat, type Illustration } from "@tenace/content";
 import { getQuestionFrame } from "@tenace/learning-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useColors } from "@/theme/AppThemeProvider";
 import { spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { AuctionGrid } from "./AuctionGrid";
@@ -18,11 +11,10 @@ import { Compass } from "./Compass";
 import { DealStatus } from "./DealStatus";
 import { DealTable } from "./DealTable";
 import { HandView } from "./HandView";
-
 import { SeatMarker } from "./SeatMarker";
 import { SuitLayoutView } from "./SuitLayoutView";
 import { describeHand } from "./spokenTable";
-import { TrickView } from "./TrickView";
+import { type CardOutlines, TrickView } from "./TrickView";
 
 export interface IllustrationViewProps {
   readonly illustration: Illustration;
@@ -31,7 +23,8 @@ export interface IllustrationViewProps {
   /** Defaults to the seat of any deal or hand in `illustration`. */
   readonly learnerSeat?: Seat;
   readonly showsPoints?: boolean;
-  readonly showsWinningCard?: boolean;
+  /** For `illustration.cards` and `illustration.trick`. */
+  readonly cardOutlines?: CardOutlines;
   /** Makes `illustration.cards` pressable. */
   readonly onPressCard?: (card: Card) => void;
 }
@@ -53,11 +46,11 @@ export function IllustrationView({
   isCompact = false,
   learnerSeat,
   showsPoints,
-  showsWinningCard,
+  cardOutlines,
   onPressCard,
 }: IllustrationViewProps): ReactNode {
   const { hand: handText, cards, trick, auction, diagram, suitLayout, boardScores } = illustration;
-  const { cardOutline } = useColors();
+
   const scale = isCompact ? "medium" : "large";
   const hand = handText === undefined ? undefined : parseHand(handText);
   const defaultSeat = diagram ? getLearnerSeat(diagram) : hand && "S";
@@ -84,16 +77,13 @@ export function IllustrationView({
             trick={trick}
             scale={hand ? "small" : scale}
             pendingSeat={hand && "S"}
-            cardOutlines={
-              showsWinningCard
-                ? { [getWinningCard(trick, trick.trump)]: cardOutline.correct }
-                : undefined
-            }
+            cardOutlines={cardOutlines}
           />
         </Compass>
       )}
       {cards && (
         <HandView
+          cardOutlines={cardOutlines}
           cards={cards}
           onPressCard={onPressCard}
           spokenLabel={cards.map(describeCard).join(", ")}
