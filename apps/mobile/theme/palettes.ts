@@ -68,6 +68,7 @@ export type Palette = typeof DARK_PALETTE;
 
 export const LIGHT_PALETTE: Palette = {
   ...SHARED_COLORS,
+  cardEdge: "#aaa59e",
   page: "#faf9f7",
   surface: "#ffffff",
   inset: "#f2f0ec",

@@ -18,7 +18,9 @@ export function Chip({ label, tint, icon, maxFontSizeMultiplier }: ChipProps): R
   const { foreground, background } = useColors().tints[tint];
   const { hasLargeText } = useViewport();
   return (
-    <View style={[styles.chip, { backgroundColor: background }]}>
+    <View
+      style={[styles.chip, hasLargeText && { gap: spacing.sm }, { backgroundColor: background }]}
+    >
       {icon && <Icon name={icon} size={hasLargeText ? 22 : 14} color={foreground} />}
       <AppText
         variant="detailBold"

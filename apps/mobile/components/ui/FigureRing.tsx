@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
+import { useAppTheme } from "@/theme/AppThemeProvider";
 import type { Palette } from "@/theme/palettes";
-import { textVariants } from "@/theme/tokens";
+import { maxFontScale, textVariants } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { AppText } from "./AppText";
 import { Ring } from "./Ring";
@@ -16,6 +17,7 @@ interface FigureRingProps {
 /** A screen's main figure, in a ring that fills on mount. */
 export function FigureRing({ value, caption, ...ringProps }: FigureRingProps): ReactNode {
   const { pictureScale, isVeryShort } = useViewport();
+  const captionScale = Math.min(useAppTheme().fontScale, maxFontScale.grid);
   return (
     <Ring
       {...ringProps}
@@ -26,7 +28,7 @@ export function FigureRing({ value, caption, ...ringProps }: FigureRingProps): R
       <AppText variant="display" fixedSize={textVariants.display.fontSize * pictureScale}>
         {value}
       </AppText>
-      <AppText isSecondary fixedSize={textVariants.row.fontSize * pictureScale}>
+      <AppText isSecondary fixedSize={textVariants.row.fontSize * captionScale}>
         {caption}
       </AppText>
     </Ring>

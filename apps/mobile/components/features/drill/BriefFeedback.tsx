@@ -38,7 +38,7 @@ export function BriefFeedback({
   const { isNarrow, hasLargeText } = useViewport();
   const nextButton =
     isNarrow && hasLargeText ? (
-      <IconButton icon="arrow-forward" label="Next" onPress={onNext} />
+      <IconButton isPrimary icon="arrow-forward" label="Next" onPress={onNext} />
     ) : (
       <AppButton label="Next" onPress={onNext} style={styles.next} />
     );

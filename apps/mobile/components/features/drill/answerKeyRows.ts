@@ -63,6 +63,6 @@ export function listOutcomeRows({ item, grade }: DrillAnswer): AnswerKeyRow[] {
   // After a correct answer, the comparison is with the first wrong card that has its own reason.
   const wrongCard = Object.keys(item.wrongAnswerExplanations).find(isCard);
   return wrongCard
-    ? [chosenRow, createRow("Not", wrongCard, false)]
+    ? [chosenRow, createRow("Other", wrongCard, false)]
     : [{ ...chosenRow, label: "Result" }];
 }

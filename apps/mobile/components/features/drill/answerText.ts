@@ -24,9 +24,6 @@ export function describeItem(item: Item): string {
   return item.kind === "bid" ? holdings : `${item.prompt}\n${holdings}`;
 }
 
-/** A card, a bid or a number. */
-const NOTATION_PATTERN = /^[♠♥♦♣\d]\S*$/;
-
 /**
  * Returns the explanation as Markdown. A reason written for the wrong answer starts by naming that
  * answer, so that its "this" is not read as the correct one. A bid's reason already names the call.
@@ -34,6 +31,6 @@ const NOTATION_PATTERN = /^[♠♥♦♣\d]\S*$/;
 export function formatExplanation({ item, grade }: DrillAnswer): string {
   if (item.kind === "bid" || grade.explanation === item.explanation) return grade.explanation;
   const chosenText = formatAnswer(item, grade.chosen);
-  const label = NOTATION_PATTERN.test(chosenText) ? `Why not ${chosenText}?` : "Your answer:";
-  return `**${label}** ${grade.explanation}`;
+  const subject = /^(Yes|No)$| /.test(chosenText) ? "your answer" : chosenText;
+  return `**Why not ${subject}?** ${grade.explanation}`;
 }

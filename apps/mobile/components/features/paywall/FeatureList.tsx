@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { TintedIcon } from "@/components/ui/TintedIcon";
 import { maxFontScale, spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 import { PLUS_FEATURES } from "./plusFeatures";
 
 const FEATURE_SUMMARY =
@@ -15,6 +16,7 @@ interface FeatureListProps {
 }
 
 export function FeatureList({ isDense, isSummarized }: FeatureListProps): ReactNode {
+  const { isShort } = useViewport();
   if (isSummarized)
     return (
       <AppText variant="detail" maxFontSizeMultiplier={maxFontScale.button}>
@@ -22,7 +24,7 @@ export function FeatureList({ isDense, isSummarized }: FeatureListProps): ReactN
       </AppText>
     );
   return (
-    <View style={[styles.list, isDense && { gap: spacing.xs }]}>
+    <View style={[styles.list, isShort && { gap: spacing.xs }]}>
       {Object.values(PLUS_FEATURES).map(({ icon, tint, benefit }) => (
         <View key={benefit} style={styles.row}>
           <TintedIcon icon={icon} tint={tint} size={isDense ? 28 : 34} />

@@ -8,7 +8,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
 import { TextButton } from "@/components/ui/TextButton";
 import { useServices } from "@/services/services";
-import { maxFontScale, spacing } from "@/theme/tokens";
+import { maxFontScale, spacing, textVariants } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { PaywallLayout } from "./PaywallLayout";
 import { PlanOption } from "./PlanOption";
@@ -21,8 +21,16 @@ interface PlanPickerProps extends StoreActions {
 }
 
 function Terms({ children }: { children: string }): ReactNode {
+  // The longest terms set the height, so that choosing a plan moves nothing.
+  const minHeight = (useViewport().isNarrow ? 3 : 2) * textVariants.detail.lineHeight;
   return (
-    <AppText variant="detail" isSecondary isCentered maxFontSizeMultiplier={maxFontScale.button}>
+    <AppText
+      style={{ minHeight }}
+      variant="detail"
+      isSecondary
+      isCentered
+      maxFontSizeMultiplier={maxFontScale.button}
+    >
       {children}
     </AppText>
   );

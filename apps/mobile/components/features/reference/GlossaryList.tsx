@@ -15,11 +15,13 @@ function Separator(): ReactNode {
 
 function NoMatches(): ReactNode {
   return (
-    <Message
-      picture={<TintedIcon icon="search" tint="neutral" size={56} />}
-      title="No matching term"
-      detail="Check the spelling, or try a shorter word."
-    />
+    <View style={styles.noMatches}>
+      <Message
+        picture={<TintedIcon icon="search" tint="neutral" size={56} />}
+        title="No matching term"
+        detail="Check the spelling, or try a shorter word."
+      />
+    </View>
   );
 }
 
@@ -63,5 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: layout.pageMargin,
     paddingVertical: spacing.sm,
   },
+  noMatches: { paddingTop: spacing.lg },
   list: { flexGrow: 1, paddingHorizontal: layout.pageMargin },
 });

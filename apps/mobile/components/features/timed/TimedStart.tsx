@@ -40,7 +40,7 @@ export function TimedStart({ onStart }: { onStart: () => void }): ReactNode {
                 : "Your first score will set it"
             }
             leading={<TintedIcon icon="star" tint="gold" />}
-            trailing={<AppText variant="title">{timedBest?.score ?? "–"}</AppText>}
+            trailing={timedBest && <AppText variant="title">{timedBest.score}</AppText>}
           />
         </Panel>
       </ScreenBody>
