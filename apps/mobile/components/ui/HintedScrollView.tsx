@@ -9,13 +9,15 @@ import { Icon } from "./Icon";
 import { useTapGuardRestart } from "./TapGuard";
 import { Touchable } from "./Touchable";
 
-interface HintedScrollViewProps {
+export interface HintedScrollViewProps {
   readonly style?: StyleProp<ViewStyle>;
   readonly contentStyle?: StyleProp<ViewStyle>;
   /** The background that overflowing content fades into, as six hexadecimal digits. */
   readonly fadeColor: string;
   /** The label of the button. Null leaves out the button and the fade. */
   readonly hintLabel?: string | null;
+  /** Called after each layout and scroll, with whether content lies below. */
+  readonly onMeasure?: (hasMoreBelow: boolean) => void;
   readonly children: ReactNode;
 }
 
@@ -30,9 +32,10 @@ export function HintedScrollView({
   contentStyle,
   fadeColor,
   hintLabel = "More",
+  onMeasure,
   children,
 }: HintedScrollViewProps): ReactNode {
-  const { tints, border, strongBorder } = useColors();
+  const { tints, border } = useColors();
   const isMotionReduced = useReducedMotion();
   const restartTapGuard = useTapGuardRestart();
   const scrollRef = useRef<ScrollView>(null);
@@ -43,7 +46,9 @@ export function HintedScrollView({
   function updateMetrics(change: Partial<typeof metrics>): void {
     const { frameHeight, contentHeight, offsetY } = Object.assign(metrics, change);
     setHasMoreAbove(offsetY > 0);
-    setHasMoreBelow(frameHeight > 0 && contentHeight - frameHeight - offsetY > OVERFLOW_TOLERANCE);
+    const overflows = frameHeight > 0 && contentHeight - frameHeight - offsetY > OVERFLOW_TOLERANCE;
+    setHasMoreBelow(overflows);
+    onMeasure?.(overflows);
   }
 
   function scrollToNextPage(): void {
@@ -81,7 +86,7 @@ export function HintedScrollView({
             <View
               style={[
                 styles.pill,
-                { backgroundColor: tints.neutral.background, borderColor: strongBorder },
+                { backgroundColor: tints.blue.background, borderColor: tints.blue.foreground },
               ]}
             >
               <AppText variant="detailBold" maxFontSizeMultiplier={maxFontScale.grid}>

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/theme/AppThemeProvider";
 import { layout, motion, radius, spacing } from "@/theme/tokens";
-import { HintedScrollView } from "./HintedScrollView";
+import { HintedScrollView, type HintedScrollViewProps } from "./HintedScrollView";
 
 interface SheetProps {
   /** Drags the sheet. */
@@ -70,12 +70,10 @@ export function SheetBody({ children }: { children: ReactNode }): ReactNode {
 }
 
 /** Scrolls when the parent limits the sheet's height. */
-export function ScrollingSheetBody({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <HintedScrollView fadeColor={useColors().surface} contentStyle={styles.body}>
-      {children}
-    </HintedScrollView>
-  );
+export function ScrollingSheetBody(
+  props: Pick<HintedScrollViewProps, "onMeasure" | "children">,
+): ReactNode {
+  return <HintedScrollView fadeColor={useColors().surface} contentStyle={styles.body} {...props} />;
 }
 
 export function SheetFooter({

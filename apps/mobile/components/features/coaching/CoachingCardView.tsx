@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { hasIllustration } from "@/components/features/table/illustrationShape";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
 import { Glow } from "@/components/ui/Glow";
-import { HintedScrollView } from "@/components/ui/HintedScrollView";
+import { HintedScrollView, type HintedScrollViewProps } from "@/components/ui/HintedScrollView";
 import { Panel } from "@/components/ui/Panel";
 import { useColors } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
@@ -18,12 +18,20 @@ import { TableInsetContext } from "../table/tableMetrics";
 const CAPTION_TINTS: readonly TintName[] = ["gold", "blue", "purple"];
 const TABLE_INSET = 2 * layout.pageMargin + spacing.sm;
 
-export function CoachingCardView({ card }: { card: CoachingCard }): ReactNode {
+export function CoachingCardView({
+  card,
+  onMeasure,
+}: { card: CoachingCard } & Pick<HintedScrollViewProps, "onMeasure">): ReactNode {
   const { isWide } = useViewport();
   const { felt, surface } = useColors();
   return (
     <Panel style={styles.card}>
-      <HintedScrollView fadeColor={surface} style={styles.content} contentStyle={styles.content}>
+      <HintedScrollView
+        fadeColor={surface}
+        onMeasure={onMeasure}
+        style={styles.content}
+        contentStyle={styles.content}
+      >
         <View style={styles.picture}>
           <Glow center={felt.highlight} edge={felt.shade} originX="60%" />
           <TableInsetContext value={TABLE_INSET}>

@@ -31,6 +31,7 @@ export function CoachingDeck({ lesson, isRefresher }: CoachingDeckProps): ReactN
   const { clock } = useServices();
   const progressStore = useProgressStore();
   const [{ cardIndex, direction }, setPosition] = useState({ cardIndex: 0, direction: 0 });
+  const [hasUnreadText, setHasUnreadText] = useState(false);
   const { title, coachingCards = [] } = lesson.loadPack();
   const card = coachingCards[cardIndex];
   const lastIndex = coachingCards.length - 1;
@@ -49,6 +50,8 @@ export function CoachingDeck({ lesson, isRefresher }: CoachingDeckProps): ReactN
   const finalAction = quiz
     ? { label: "Start quiz", onPress: () => replacePath(getLessonPath(quiz.id)) }
     : { label: "Done", onPress: goBack };
+  const nextAction =
+    cardIndex === lastIndex ? finalAction : { label: "Next", onPress: () => turnCard(1) };
 
   return (
     <Screen>
@@ -59,7 +62,7 @@ export function CoachingDeck({ lesson, isRefresher }: CoachingDeckProps): ReactN
         {cardIndex < lastIndex && <Panel style={styles.nextCard} />}
         <SwipeArea key={cardIndex} onSwipe={turnCard}>
           <Entrance offsetX={direction * CARD_ENTRANCE_OFFSET} style={styles.card}>
-            {card && <CoachingCardView card={card} />}
+            {card && <CoachingCardView card={card} onMeasure={setHasUnreadText} />}
           </Entrance>
         </SwipeArea>
       </View>
@@ -67,9 +70,7 @@ export function CoachingDeck({ lesson, isRefresher }: CoachingDeckProps): ReactN
         <ScreenFooter>
           <ButtonPair
             secondary={{ label: "Back", onPress: () => turnCard(-1), isDisabled: cardIndex === 0 }}
-            primary={
-              cardIndex === lastIndex ? finalAction : { label: "Next", onPress: () => turnCard(1) }
-            }
+            primary={{ ...nextAction, emphasis: hasUnreadText ? "secondary" : "primary" }}
           />
         </ScreenFooter>
       </TapGuard>

@@ -32,7 +32,7 @@ export function BidFeedback({
   const isCrowded = item.explanation !== "" && !isWide;
   const fitsLargeCards =
     isWide || (isTall && !hasLargeText && feedbackProps.answer.grade.isCorrect);
-  const chart = <OpeningChartView hand={hand} />;
+
   const handView = (
     <View style={styles.hand}>
       <IllustrationView
@@ -55,7 +55,9 @@ export function BidFeedback({
           <Chip tint="blue" label={`Rule: ${OPENING_RULE_NAMES[getOpeningBid(hand).ruleId]}`} />
         </ChipGroup>
       )}
-      {isTall && !isCrowded ? <Section title="Where this hand sits">{chart}</Section> : chart}
+      <Section title="Where this hand sits">
+        <OpeningChartView hand={hand} />
+      </Section>
       {partnershipNote && (
         <Callout icon="people-outline" tint="blue">
           <AppText variant="row">{partnershipNote}</AppText>

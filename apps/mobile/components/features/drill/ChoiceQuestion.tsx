@@ -4,6 +4,8 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { hasIllustration, isTallIllustration } from "@/components/features/table/illustrationShape";
 import type { HandFormat } from "@/components/features/table/useDealLayout";
+import { useAppTheme } from "@/theme/AppThemeProvider";
+import { maxFontScale } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { useAnswerColumnCount } from "./AnswerButtons";
 import { ChoiceTable, PromptTable } from "./ChoiceTable";
@@ -29,7 +31,8 @@ export function ChoiceQuestion({
   item: ChoiceItem;
   onAnswer: (chosen: string) => void;
 }): ReactNode {
-  const { safeHeight, pictureScale } = useViewport();
+  const { safeHeight } = useViewport();
+  const textScale = Math.min(useAppTheme().fontScale, maxFontScale.grid);
   const optionRowCount = item.options.length / useAnswerColumnCount(item.options);
   if (item.diagram)
     return (
@@ -37,9 +40,7 @@ export function ChoiceQuestion({
         prompt={item.prompt}
         diagram={item.diagram}
         auction={item.auction}
-        handFormat={selectHandFormat(
-          safeHeight / pictureScale - optionRowCount * OPTION_ROW_HEIGHT,
-        )}
+        handFormat={selectHandFormat(safeHeight / textScale - optionRowCount * OPTION_ROW_HEIGHT)}
       />
     );
   if (!hasIllustration(item))

@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { hasIllustration } from "@/components/features/table/illustrationShape";
 import { AppButton, type AppButtonProps } from "@/components/ui/AppButton";
 import { ButtonPair } from "@/components/ui/ButtonPair";
-import { Entrance } from "@/components/ui/Entrance";
 import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { IconButton } from "@/components/ui/IconButton";
 import { ScrollingSheetBody, Sheet, SheetBody, SheetFooter } from "@/components/ui/Sheet";
@@ -62,6 +61,7 @@ export function FeedbackLayout({
   const colors = useColors();
   const { isShort, isVeryShort, isNarrow, hasLargeText, hasLimitedHeight } = useViewport();
   const [position, setPosition] = useState<SheetPosition>("open");
+  const [hasHiddenText, setHasHiddenText] = useState(false);
   const isExpanded = position !== "collapsed";
   const toggleSheet = (): void => setPosition(isExpanded ? "collapsed" : "open");
   useAndroidBack(isExpanded, toggleSheet);
@@ -69,10 +69,16 @@ export function FeedbackLayout({
   const scrollsTable = isVeryShort || hasLargeText;
   // Large text on a short screen leaves room for the explanation or the table, not both.
   const fitsTable = !(isShort && hasLargeText);
+  const fitsControls = !isExpanded || (position === "open" && !hasLimitedHeight);
   const fitsLessonInHeader = !hasLargeText && !(isNarrow && tableAction);
   const collapseLabel = hasIllustration(item) ? "View table" : "Question";
   const toggleLabel = isExpanded ? collapseLabel : "Explanation";
   const needsToggle = !isExpanded || !fitsTable || hasIllustration(item);
+
+  function raiseSheet(): void {
+    if (!isExpanded) setPosition("open");
+    else if (hasHiddenText) setPosition("raised");
+  }
 
   function runTableAction(): void {
     if (isExpanded) setPosition(hasLimitedHeight ? "collapsed" : "open");
@@ -119,7 +125,7 @@ export function FeedbackLayout({
           contentStyle={styles.growing}
           fadeColor={colors.surface}
         >
-          {fitsTable && <Entrance style={styles.table}>{compactTable}</Entrance>}
+          {fitsTable && <View style={styles.table}>{compactTable}</View>}
           <Sheet header={header} onSwipeDown={toggleSheet} style={!fitsTable && styles.growing}>
             <SheetBody>{explanation}</SheetBody>
           </Sheet>
@@ -127,9 +133,9 @@ export function FeedbackLayout({
       ) : (
         <>
           {isExpanded ? (
-            <Entrance style={[styles.table, position === "raised" && styles.coverable]}>
+            <View style={[styles.table, position === "raised" && styles.coverable]}>
               {compactTable}
-            </Entrance>
+            </View>
           ) : (
             <HintedScrollView
               style={styles.fill}
@@ -139,13 +145,15 @@ export function FeedbackLayout({
               {fullTable}
             </HintedScrollView>
           )}
-          {!(isExpanded && hasLimitedHeight) && tableControls}
+          {fitsControls && tableControls}
           <Sheet
             header={header}
             onSwipeDown={() => setPosition(position === "raised" ? "open" : "collapsed")}
-            onSwipeUp={() => setPosition(isExpanded ? "raised" : "open")}
+            onSwipeUp={raiseSheet}
           >
-            {isExpanded && <ScrollingSheetBody>{explanation}</ScrollingSheetBody>}
+            {isExpanded && (
+              <ScrollingSheetBody onMeasure={setHasHiddenText}>{explanation}</ScrollingSheetBody>
+            )}
           </Sheet>
         </>
       )}
@@ -171,6 +179,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   growing: { flexGrow: 1 },
   table: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  coverable: { flexBasis: 0, overflow: "hidden" },
+  coverable: { flexBasis: 0 },
   header: { flexDirection: "row", alignItems: "center" },
 });

@@ -49,7 +49,7 @@ export function PlayFeedback({
 
   function getHeading(): string {
     if (replay.isManual && !replay.canStepForward) return describeReplayEnd(item);
-    return isSolution ? `Start with the ${formatCard(item.answer)}.` : item.prompt;
+    return isSolution ? `With the ${formatCard(item.answer)} instead` : item.prompt;
   }
 
   const dealProps = {

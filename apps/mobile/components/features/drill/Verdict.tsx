@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, type TextStyle, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Celebration } from "@/components/ui/Celebration";
 import { Icon } from "@/components/ui/Icon";
@@ -13,17 +13,28 @@ const CORRECT = { title: "Correct", icon: "checkmark-circle", tint: "green" } as
 const INCORRECT = { title: "Incorrect", icon: "close-circle", tint: "red" } as const;
 const ICON_SIZE = 42;
 
-function useIconIndent(): TextStyle {
-  return { marginLeft: ICON_SIZE * useViewport().pictureScale + spacing.sm };
-}
-
-export function VerdictTitle({ isCorrect }: { isCorrect: boolean }): ReactNode {
-  const { title, tint } = isCorrect ? CORRECT : INCORRECT;
+/** The icon and the word. With `children` under the word, a correct answer is also celebrated. */
+export function VerdictTitle({
+  isCorrect,
+  children,
+}: {
+  isCorrect: boolean;
+  children?: ReactNode;
+}): ReactNode {
+  const { title, icon, tint } = isCorrect ? CORRECT : INCORRECT;
   const color = useColors().tints[tint].foreground;
+  const paddingLeft = ICON_SIZE * useViewport().pictureScale + spacing.sm;
   return (
-    <AppText role="heading" variant="heading" color={color} style={useIconIndent()}>
-      {title}
-    </AppText>
+    <View style={[styles.title, { paddingLeft }]}>
+      <View style={styles.icon}>
+        {isCorrect && children && <Celebration size="small" />}
+        <Icon name={icon} size={ICON_SIZE} color={color} />
+      </View>
+      <AppText role="heading" variant="heading" color={color}>
+        {title}
+      </AppText>
+      {children}
+    </View>
   );
 }
 
@@ -42,8 +53,7 @@ export function Verdict({
   isDetailBold = false,
   takesFocus = true,
 }: VerdictProps): ReactNode {
-  const { title, icon, tint } = isCorrect ? CORRECT : INCORRECT;
-  const color = useColors().tints[tint].foreground;
+  const { title } = isCorrect ? CORRECT : INCORRECT;
   return (
     <View
       ref={useScreenReaderFocus(takesFocus)}
@@ -52,24 +62,21 @@ export function Verdict({
       aria-label={toSpokenText(`${title}. ${detail}`)}
       style={styles.verdict}
     >
-      <View style={styles.icon}>
-        {isCorrect && <Celebration size="small" />}
-        <Icon name={icon} size={ICON_SIZE} color={color} />
-      </View>
-      <VerdictTitle isCorrect={isCorrect} />
-      <AppText
-        variant={isDetailBold ? "rowTitle" : "detail"}
-        isSecondary={!isDetailBold}
-        maxFontSizeMultiplier={maxFontScale.button}
-        style={useIconIndent()}
-      >
-        {detail}
-      </AppText>
+      <VerdictTitle isCorrect={isCorrect}>
+        <AppText
+          variant={isDetailBold ? "rowTitle" : "detail"}
+          isSecondary={!isDetailBold}
+          maxFontSizeMultiplier={isDetailBold ? maxFontScale.grid : maxFontScale.button}
+        >
+          {detail}
+        </AppText>
+      </VerdictTitle>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   verdict: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
+  title: { minHeight: ICON_SIZE, justifyContent: "center" },
   icon: { position: "absolute", left: 0 },
 });

@@ -60,7 +60,7 @@ export function EndlessScreen(): ReactNode {
 
   if (drill.phase === "finished") {
     const figures = [
-      { label: "Hands", value: formatNumber(tally.answerCount) },
+      { label: tally.answerCount === 1 ? "Hand" : "Hands", value: formatNumber(tally.answerCount) },
       { label: "Right", value: formatNumber(tally.correctCount) },
       { label: "Accuracy", value: formatPercent(getAccuracy(tally)) },
     ];

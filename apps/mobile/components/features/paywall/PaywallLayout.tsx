@@ -28,6 +28,7 @@ export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutPr
 
   // A subscriber's footer can hold a notice too.
   const isHeadingMinimal = isSubscriber && isVeryShort;
+  const isFooterPinned = !hasLargeText && !isHeadingMinimal;
   const phoneCardWidth = isShort ? 37 : 52;
   const footer = (
     <>
@@ -64,9 +65,9 @@ export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutPr
           <FeatureList isDense={!isTall} isSummarized={isVeryShort || hasLargeText} />
         )}
         {plans}
-        {hasLargeText && <View style={styles.scrollingFooter}>{footer}</View>}
+        {!isFooterPinned && <View style={styles.scrollingFooter}>{footer}</View>}
       </HintedScrollView>
-      <ScreenFooter hasFade={false}>{!hasLargeText && footer}</ScreenFooter>
+      <ScreenFooter hasFade={false}>{isFooterPinned && footer}</ScreenFooter>
     </>
   );
 }

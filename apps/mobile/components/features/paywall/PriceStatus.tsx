@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Panel } from "@/components/ui/Panel";
 import { useColors } from "@/theme/AppThemeProvider";
-import { spacing } from "@/theme/tokens";
+import { maxFontScale, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { STORE_NOTICES } from "./storeNotices";
 
@@ -23,10 +23,10 @@ export function PriceStatus({ isLoading }: { isLoading: boolean }): ReactNode {
       ) : (
         <Icon name="cloud-offline-outline" size={36} />
       )}
-      <AppText variant="subheading" isCentered>
+      <AppText variant="subheading" isCentered maxFontSizeMultiplier={maxFontScale.button}>
         {isLoading ? "Loading prices…" : "Prices are unavailable"}
       </AppText>
-      <AppText variant="row" isSecondary isCentered>
+      <AppText variant="row" isSecondary isCentered maxFontSizeMultiplier={maxFontScale.button}>
         {isLoading ? "They come straight from the store." : STORE_NOTICES.StoreUnreachable.message}
       </AppText>
     </Panel>

@@ -47,6 +47,11 @@ export function PlayableHand({
     requiredSuit &&
     `${isDummy ? "Dummy has" : "You have"} a ${SUIT_NAMES[requiredSuit]}, so you must play one.`;
 
+  function playCard(card: Card): void {
+    setRejection(null);
+    onPlayCard(card);
+  }
+
   function rejectCard(card: Card): void {
     playHaptic("illegal");
     setRejection({ card, tapCount: (rejection?.tapCount ?? 0) + 1 });
@@ -67,7 +72,7 @@ export function PlayableHand({
         role="button"
         aria-label={describeCard(card)}
         accessibilityHint={isLegal ? undefined : rejectionReason}
-        onPress={() => (isLegal ? onPlayCard(card) : rejectCard(card))}
+        onPress={() => (isLegal ? playCard(card) : rejectCard(card))}
         style={({ pressed }) => [styles.target, pressed && styles.pressed]}
       >
         {rejection?.card === card ? <Shake key={rejection.tapCount}>{face}</Shake> : face}

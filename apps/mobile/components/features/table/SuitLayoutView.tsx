@@ -27,7 +27,14 @@ export function SuitLayoutView({
   scale: CardScale;
 }): ReactNode {
   const { suit, holdings } = suitLayout;
-  const size = useTableMetrics().cardSizes[holdings.E || holdings.W ? "small" : scale];
+  const { tableWidth, cardSizes } = useTableMetrics();
+  const sideCardCount = Math.max(holdings.E?.length ?? 0, holdings.W?.length ?? 0);
+  const { width, height } = cardSizes[sideCardCount > 0 ? "small" : scale];
+  const sideWidth = tableWidth / 2 - spacing.lg;
+  const size = {
+    height,
+    width: Math.min(width, Math.floor(sideWidth / Math.max(sideCardCount, 1)) - CARD_GAP),
+  };
 
   function renderSeat(seat: Seat, edge: TableEdge): ReactNode {
     const ranks = holdings[seat];

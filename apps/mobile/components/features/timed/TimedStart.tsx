@@ -29,7 +29,7 @@ export function TimedStart({ onStart }: { onStart: () => void }): ReactNode {
         <Message
           picture={dial}
           title="How many can you get?"
-          detail="Ninety seconds of mixed questions. Misses cost nothing, and leaving ends the run."
+          detail="Ninety seconds of mixed questions. A miss costs no points, and leaving ends the run."
         />
         <Panel style={{ paddingVertical: spacing.xs }}>
           <Row
