@@ -26,7 +26,7 @@ export function Message({
   const lineLength = hasLargeText ? 0 : MIN_LINE_LENGTH;
   return (
     <View style={styles.message}>
-      {!(isShort && hasLargeText) && <View style={styles.picture}>{picture}</View>}
+      {picture && !(isShort && hasLargeText) && <View style={styles.picture}>{picture}</View>}
       <AppText role="heading" variant="heading" isCentered>
         {joinFinalWords(title, lineLength)}
       </AppText>

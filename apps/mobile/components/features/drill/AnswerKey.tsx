@@ -19,7 +19,7 @@ const LABEL_WIDTH = 54;
 /** The correct answer, and any answer that it is compared with. */
 export function AnswerKey({ rows }: { rows: readonly AnswerKeyRow[] }): ReactNode {
   const colors = useColors();
-  const { isTall, isNarrow, hasLargeText } = useViewport();
+  const { isShort, isNarrow, hasLargeText } = useViewport();
   const labelScale = Math.min(useAppTheme().fontScale, maxFontScale.button);
 
   function renderRow({ label, answer, isCorrect, outcome }: AnswerKeyRow): ReactNode {
@@ -34,7 +34,7 @@ export function AnswerKey({ rows }: { rows: readonly AnswerKeyRow[] }): ReactNod
           variant="row"
           color={color}
           maxFontSizeMultiplier={maxFontScale.button}
-          style={outcome ? { minWidth: LABEL_WIDTH * labelScale } : isTall && styles.growing}
+          style={outcome ? { minWidth: LABEL_WIDTH * labelScale } : !isShort && styles.growing}
         >
           {label}
         </AppText>
@@ -56,7 +56,7 @@ export function AnswerKey({ rows }: { rows: readonly AnswerKeyRow[] }): ReactNod
   }
 
   return (
-    <View style={isTall && [styles.inset, { backgroundColor: colors.inset }]}>
+    <View style={!isShort && [styles.inset, { backgroundColor: colors.inset }]}>
       {rows.map(renderRow)}
     </View>
   );

@@ -12,7 +12,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { toSpokenText } from "@/text/spokenText";
 import { useColors } from "@/theme/AppThemeProvider";
-import { maxFontScale, radius, spacing } from "@/theme/tokens";
+import { maxFontScale, radius, spacing, type TextVariant } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 
 const COLUMN_SEATS: readonly Seat[] = ["W", "N", "E", "S"];
@@ -37,9 +37,16 @@ function describeAuction(auction: TableAuction, learnerSeat: Seat | undefined): 
   return toSpokenText(parts.filter(Boolean).join(". "));
 }
 
+function getCallVariant(call: TableAuction["calls"][number], isLarge: boolean): TextVariant {
+  if (call === "Pass") return isLarge ? "body" : "row";
+  // "Double" does not fit its column in a larger type.
+  return isLarge && !call.startsWith("X") ? "heading" : "rowTitle";
+}
+
 interface AuctionGridProps {
   readonly auction: TableAuction;
   readonly learnerSeat?: Seat;
+  readonly isLarge?: boolean;
   /** Prints the three passes that end the auction as "All pass". */
   readonly isAbridged?: boolean;
 }
@@ -48,6 +55,7 @@ interface AuctionGridProps {
 export function AuctionGrid({
   auction,
   learnerSeat,
+  isLarge = false,
   isAbridged = false,
 }: AuctionGridProps): ReactNode {
   const { isShort, isWide } = useViewport();
@@ -58,6 +66,8 @@ export function AuctionGrid({
     maxFontSizeMultiplier: maxFontScale.grid,
     style: styles.cell,
   };
+
+  const callStyle = [styles.cell, isLarge && styles.largeCell];
   const endsWithAllPass = isAbridged && isAuctionComplete(auction);
   const calls = (endsWithAllPass ? auction.calls.slice(0, -3) : auction.calls).map(
     (call, index) => ({ call, callNumber: index + 1 }),
@@ -92,9 +102,10 @@ export function AuctionGrid({
         {calls.map(({ call, callNumber }) => (
           <AppText
             key={callNumber}
-            variant={call === "Pass" ? "row" : "rowTitle"}
+            variant={getCallVariant(call, isLarge)}
             isSecondary={call === "Pass"}
             {...cellProps}
+            style={callStyle}
           >
             {call === "XX" ? "Redbl" : formatCall(call)}
           </AppText>
@@ -105,7 +116,12 @@ export function AuctionGrid({
           </AppText>
         )}
         {!isAuctionComplete(auction) && getSeatToCall(auction) === learnerSeat && (
-          <AppText variant="rowTitle" color={accentColor} {...cellProps}>
+          <AppText
+            variant={isLarge ? "heading" : "rowTitle"}
+            color={accentColor}
+            {...cellProps}
+            style={callStyle}
+          >
             ?
           </AppText>
         )}
@@ -136,6 +152,7 @@ const styles = StyleSheet.create({
   },
   shortGrid: { gap: 0, paddingVertical: spacing.xs },
   wideGrid: { maxWidth: 460 },
-  cells: { flexDirection: "row", flexWrap: "wrap" },
+  cells: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  largeCell: { paddingVertical: spacing.xs },
   cell: { width: `${CELL_WIDTH_PERCENT}%` },
 });

@@ -11,6 +11,7 @@ import { Compass } from "./Compass";
 import { DealStatus } from "./DealStatus";
 import { DealTable } from "./DealTable";
 import { HandView } from "./HandView";
+import { isTallIllustration } from "./illustrationShape";
 import { SeatMarker } from "./SeatMarker";
 import { SuitLayoutView } from "./SuitLayoutView";
 import { describeHand } from "./spokenTable";
@@ -51,12 +52,19 @@ export function IllustrationView({
 }: IllustrationViewProps): ReactNode {
   const { hand: handText, cards, trick, auction, diagram, suitLayout, boardScores } = illustration;
 
+  const { hasLimitedHeight } = useViewport();
   const scale = isCompact ? "medium" : "large";
   const hand = handText === undefined ? undefined : parseHand(handText);
   const defaultSeat = diagram ? getLearnerSeat(diagram) : hand && "S";
   return (
     <View style={styles.illustration}>
-      {auction && <AuctionGrid auction={auction} learnerSeat={learnerSeat ?? defaultSeat} />}
+      {auction && (
+        <AuctionGrid
+          auction={auction}
+          learnerSeat={learnerSeat ?? defaultSeat}
+          isLarge={!hasLimitedHeight && !isTallIllustration(illustration)}
+        />
+      )}
       {diagram && <StaticDeal diagram={diagram} />}
       {suitLayout && <SuitLayoutView suitLayout={suitLayout} scale={scale} />}
       {boardScores && <BoardScoresView boardScores={boardScores} />}

@@ -14,35 +14,41 @@ import { useBackSwipe } from "@/navigation/useBackSwipe";
 import { useProgress } from "@/progress/useProgress";
 import { formatMonthAndDay, formatPercent } from "@/text/format";
 import { spacing } from "@/theme/tokens";
+import { useViewport } from "@/theme/useViewport";
 
 export function TimedStart({ onStart }: { onStart: () => void }): ReactNode {
   useBackSwipe();
   const { goBack } = useAppNavigation();
+  const { hasLimitedHeight } = useViewport();
   const { timedBest } = useProgress();
   const dial = (
     <FigureRing label="90 seconds" tint="orange" fraction={1} value={90} caption="seconds" />
+  );
+  const personalBest = (
+    <Panel style={{ paddingVertical: spacing.xs }}>
+      <Row
+        title="Personal best"
+        detail={
+          timedBest
+            ? `${formatPercent(timedBest.accuracy)} accuracy · ${formatMonthAndDay(timedBest.at)}`
+            : "Your first score will set it"
+        }
+        leading={<TintedIcon icon="star" tint="gold" />}
+        trailing={timedBest && <AppText variant="title">{timedBest.score}</AppText>}
+      />
+    </Panel>
   );
   return (
     <Screen>
       <ScreenHeader title={PLUS_FEATURES.timed.title} onBack={goBack} />
       <ScreenBody isCentered>
+        {hasLimitedHeight && personalBest}
         <Message
-          picture={dial}
+          picture={!hasLimitedHeight && dial}
           title="How many can you get?"
           detail="Ninety seconds of mixed questions. A miss costs no points, and leaving ends the run."
         />
-        <Panel style={{ paddingVertical: spacing.xs }}>
-          <Row
-            title="Personal best"
-            detail={
-              timedBest
-                ? `${formatPercent(timedBest.accuracy)} accuracy · ${formatMonthAndDay(timedBest.at)}`
-                : "Your first score will set it"
-            }
-            leading={<TintedIcon icon="star" tint="gold" />}
-            trailing={timedBest && <AppText variant="title">{timedBest.score}</AppText>}
-          />
-        </Panel>
+        {!hasLimitedHeight && personalBest}
       </ScreenBody>
       <ScreenFooter>
         <AppButton label="Start" onPress={onStart} />
