@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   body: { gap: spacing.md, paddingHorizontal: layout.pageMargin, paddingBottom: spacing.sm },
   footer: {
     paddingHorizontal: layout.pageMargin,
-    paddingTop: spacing.sm,
+    paddingTop: spacing.md,
     borderLeftWidth: 1,
     borderRightWidth: 1,
   },

@@ -28,8 +28,8 @@ export function BidFeedback({
   const hand = parseHand(item.hand);
   const { points, lengths } = getHandMetrics(hand);
   const partnershipNote = getPartnershipNote(hand);
-  // On a phone, a paragraph written for the item takes the height of the chips, whose facts the text gives too.
-  const isCrowded = item.explanation !== "" && !isWide;
+  // On a phone, a second paragraph or a note takes the height of the chips, whose facts the text gives too.
+  const isCrowded = (item.explanation !== "" || partnershipNote !== null) && !isWide;
   const fitsLargeCards =
     isWide || (isTall && !hasLargeText && feedbackProps.answer.grade.isCorrect);
 
@@ -48,6 +48,11 @@ export function BidFeedback({
       compactTable={handView}
       fullTable={isShort && hasLargeText ? handView : <BidQuestion item={item} isAnswered />}
     >
+      {partnershipNote && (
+        <Callout icon="people-outline" tint="blue">
+          <AppText variant="row">{partnershipNote}</AppText>
+        </Callout>
+      )}
       {!isCrowded && (
         <ChipGroup>
           <Chip tint="gold" label={`${points} HCP`} />
@@ -58,11 +63,6 @@ export function BidFeedback({
       <Section title="Where this hand sits">
         <OpeningChartView hand={hand} />
       </Section>
-      {partnershipNote && (
-        <Callout icon="people-outline" tint="blue">
-          <AppText variant="row">{partnershipNote}</AppText>
-        </Callout>
-      )}
     </FeedbackLayout>
   );
 }

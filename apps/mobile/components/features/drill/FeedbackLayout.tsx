@@ -59,7 +59,7 @@ export function FeedbackLayout({
 }: FeedbackLayoutProps): ReactNode {
   const { item, grade } = answer;
   const colors = useColors();
-  const { isShort, isVeryShort, isNarrow, hasLargeText, hasLimitedHeight } = useViewport();
+  const { isTall, isShort, isVeryShort, isNarrow, hasLargeText, hasLimitedHeight } = useViewport();
   const [position, setPosition] = useState<SheetPosition>("open");
   const [hasHiddenText, setHasHiddenText] = useState(false);
   const isExpanded = position !== "collapsed";
@@ -69,7 +69,9 @@ export function FeedbackLayout({
   const scrollsTable = isVeryShort || hasLargeText;
   // Large text on a short screen leaves room for the explanation or the table, not both.
   const fitsTable = !(isShort && hasLargeText);
-  const fitsControls = !isExpanded || (position === "open" && !hasLimitedHeight);
+  // The longer explanation of a miss needs the height of the controls unless the screen is tall.
+  const fitsControls = !hasLimitedHeight && (isTall || grade.isCorrect);
+  const showsControls = !isExpanded || (position === "open" && fitsControls);
   const fitsLessonInHeader = !hasLargeText && !(isNarrow && tableAction);
   const collapseLabel = hasIllustration(item) ? "View table" : "Question";
   const toggleLabel = isExpanded ? collapseLabel : "Explanation";
@@ -81,7 +83,7 @@ export function FeedbackLayout({
   }
 
   function runTableAction(): void {
-    if (isExpanded) setPosition(hasLimitedHeight ? "collapsed" : "open");
+    if (isExpanded) setPosition(fitsControls ? "open" : "collapsed");
     tableAction?.onPress();
   }
 
@@ -145,7 +147,7 @@ export function FeedbackLayout({
               {fullTable}
             </HintedScrollView>
           )}
-          {fitsControls && tableControls}
+          {showsControls && tableControls}
           <Sheet
             header={header}
             onSwipeDown={() => setPosition(position === "raised" ? "open" : "collapsed")}
