@@ -16,6 +16,8 @@ export interface Viewport {
   readonly hasLargeText: boolean;
   /** Whether the screen is short, or large text fills it. */
   readonly hasLimitedHeight: boolean;
+  /** Whether the screen is very short, or large text fills it. */
+  readonly hasMinimalHeight: boolean;
 }
 
 export function useViewport(): Viewport {
@@ -23,6 +25,7 @@ export function useViewport(): Viewport {
   const { top, bottom } = useSafeAreaInsets();
   const safeHeight = height - top - bottom;
   const isShort = safeHeight < layout.shortHeight;
+  const isVeryShort = safeHeight < layout.veryShortHeight;
   const hasLargeText = fontScale > maxFontScale.grid;
   const isWide = width > layout.maxColumnWidth;
   return {
@@ -31,10 +34,11 @@ export function useViewport(): Viewport {
     isNarrow: width < layout.narrowWidth,
     isTall: safeHeight >= layout.tallHeight,
     isShort,
-    isVeryShort: safeHeight < layout.veryShortHeight,
+    isVeryShort,
     isWide,
     pictureScale: isWide ? layout.wideScale : 1,
     hasLargeText,
     hasLimitedHeight: isShort || hasLargeText,
+    hasMinimalHeight: isVeryShort || hasLargeText,
   };
 }

@@ -18,7 +18,7 @@ interface SheetProps {
   readonly children: ReactNode;
 }
 
-const ENTRANCE_OFFSET = 80;
+export const SHEET_ENTRANCE_OFFSET = 80;
 /** Less than the distance at which a scroll view starts to scroll. */
 const DRAG_START_DISTANCE = 6;
 const SWIPE_DISTANCE = 48;
@@ -32,7 +32,7 @@ function useSurfaceColors(): ViewStyle {
 /** A surface that springs up from behind the `SheetFooter` that follows it. */
 export function Sheet({ header, onSwipeDown, onSwipeUp, style, children }: SheetProps): ReactNode {
   const colors = useColors();
-  const offset = useSharedValue(ENTRANCE_OFFSET);
+  const offset = useSharedValue(SHEET_ENTRANCE_OFFSET);
   useEffect(() => {
     offset.value = withSpring(0, SHEET_SPRING);
   }, [offset]);

@@ -33,7 +33,8 @@ export function AnsweredDeal({
   ...tableProps
 }: AnsweredDealProps): ReactNode {
   const { diagram, frame, isRevealed } = tableProps;
-  const { safeHeight, isTall, isVeryShort, isWide, hasLimitedHeight } = useViewport();
+  const { safeHeight, isTall, isVeryShort, isWide, hasLimitedHeight, hasMinimalHeight } =
+    useViewport();
 
   function getHandFormat(): HandFormat {
     if (isWide) return "panel";
@@ -55,12 +56,12 @@ export function AnsweredDeal({
   );
   return (
     <>
-      {!hasLimitedHeight && question}
+      {!hasMinimalHeight && question}
       <DealStatus diagram={diagram} tally={frame.tally} isSolution={isSolution} />
       <FeltArea hasTopSeat>
         <DealTable {...tableProps} handFormat={getHandFormat()} />
       </FeltArea>
-      {hasLimitedHeight && question}
+      {hasMinimalHeight && question}
     </>
   );
 }

@@ -5,9 +5,16 @@ import { StyleSheet, View } from "react-native";
 import { hasIllustration } from "@/components/features/table/illustrationShape";
 import { AppButton, type AppButtonProps } from "@/components/ui/AppButton";
 import { ButtonPair } from "@/components/ui/ButtonPair";
+import { Entrance } from "@/components/ui/Entrance";
 import { HintedScrollView } from "@/components/ui/HintedScrollView";
 import { IconButton } from "@/components/ui/IconButton";
-import { ScrollingSheetBody, Sheet, SheetBody, SheetFooter } from "@/components/ui/Sheet";
+import {
+  ScrollingSheetBody,
+  SHEET_ENTRANCE_OFFSET,
+  Sheet,
+  SheetBody,
+  SheetFooter,
+} from "@/components/ui/Sheet";
 import { TextButton } from "@/components/ui/TextButton";
 import { useAndroidBack } from "@/navigation/useAndroidBack";
 import { useColors } from "@/theme/AppThemeProvider";
@@ -59,14 +66,14 @@ export function FeedbackLayout({
 }: FeedbackLayoutProps): ReactNode {
   const { item, grade } = answer;
   const colors = useColors();
-  const { isTall, isShort, isVeryShort, isNarrow, hasLargeText, hasLimitedHeight } = useViewport();
+  const { isTall, isShort, hasMinimalHeight, isNarrow, hasLargeText, hasLimitedHeight } =
+    useViewport();
   const [position, setPosition] = useState<SheetPosition>("open");
   const [hasHiddenText, setHasHiddenText] = useState(false);
   const isExpanded = position !== "collapsed";
   const toggleSheet = (): void => setPosition(isExpanded ? "collapsed" : "open");
   useAndroidBack(isExpanded, toggleSheet);
 
-  const scrollsTable = isVeryShort || hasLargeText;
   // Large text on a short screen leaves room for the explanation or the table, not both.
   const fitsTable = !(isShort && hasLargeText);
   // The longer explanation of a miss needs the height of the controls unless the screen is tall.
@@ -108,6 +115,14 @@ export function FeedbackLayout({
       )}
     </View>
   );
+  const table = (
+    <Entrance
+      offsetY={SHEET_ENTRANCE_OFFSET}
+      style={[styles.table, position === "raised" && styles.coverable]}
+    >
+      {compactTable}
+    </Entrance>
+  );
   const explanation = (
     <>
       <Explanation answer={answer}>{children}</Explanation>
@@ -121,13 +136,13 @@ export function FeedbackLayout({
       style={styles.fill}
       onAccessibilityEscape={isExpanded ? toggleSheet : undefined}
     >
-      {isExpanded && scrollsTable ? (
+      {isExpanded && hasMinimalHeight ? (
         <HintedScrollView
           style={styles.fill}
           contentStyle={styles.growing}
           fadeColor={colors.surface}
         >
-          {fitsTable && <View style={styles.table}>{compactTable}</View>}
+          {fitsTable && table}
           <Sheet header={header} onSwipeDown={toggleSheet} style={!fitsTable && styles.growing}>
             <SheetBody>{explanation}</SheetBody>
           </Sheet>
@@ -135,9 +150,7 @@ export function FeedbackLayout({
       ) : (
         <>
           {isExpanded ? (
-            <View style={[styles.table, position === "raised" && styles.coverable]}>
-              {compactTable}
-            </View>
+            table
           ) : (
             <HintedScrollView
               style={styles.fill}

@@ -19,7 +19,7 @@ import { useViewport } from "@/theme/useViewport";
 export function TimedStart({ onStart }: { onStart: () => void }): ReactNode {
   useBackSwipe();
   const { goBack } = useAppNavigation();
-  const { hasLimitedHeight } = useViewport();
+  const { hasMinimalHeight } = useViewport();
   const { timedBest } = useProgress();
   const dial = (
     <FigureRing label="90 seconds" tint="orange" fraction={1} value={90} caption="seconds" />
@@ -42,13 +42,13 @@ export function TimedStart({ onStart }: { onStart: () => void }): ReactNode {
     <Screen>
       <ScreenHeader title={PLUS_FEATURES.timed.title} onBack={goBack} />
       <ScreenBody isCentered>
-        {hasLimitedHeight && personalBest}
+        {hasMinimalHeight && personalBest}
         <Message
-          picture={!hasLimitedHeight && dial}
+          picture={!hasMinimalHeight && dial}
           title="How many can you get?"
           detail="Ninety seconds of mixed questions. A miss costs no points, and leaving ends the run."
         />
-        {!hasLimitedHeight && personalBest}
+        {!hasMinimalHeight && personalBest}
       </ScreenBody>
       <ScreenFooter>
         <AppButton label="Start" onPress={onStart} />
