@@ -42,3 +42,8 @@ export function useAppTheme(): AppTheme {
 export function useColors(): Palette {
   return useAppTheme().colors;
 }
+
+/** Returns the theme's `fontScale`, limited to `maxScale`. */
+export function useTextScale(maxScale: number): number {
+  return Math.min(useAppTheme().fontScale, maxScale);
+}

@@ -79,7 +79,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
-
   label: { flexShrink: 1 },
   disabled: { opacity: 0.4 },
 });

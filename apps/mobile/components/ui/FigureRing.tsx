@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useAppTheme } from "@/theme/AppThemeProvider";
+import { useTextScale } from "@/theme/AppThemeProvider";
 import type { Palette } from "@/theme/palettes";
 import { maxFontScale, textVariants } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
@@ -17,7 +17,7 @@ interface FigureRingProps {
 /** A screen's main figure, in a ring that fills on mount. */
 export function FigureRing({ value, caption, ...ringProps }: FigureRingProps): ReactNode {
   const { pictureScale, isVeryShort } = useViewport();
-  const captionScale = Math.min(useAppTheme().fontScale, maxFontScale.grid);
+  const captionScale = useTextScale(maxFontScale.grid);
   return (
     <Ring
       {...ringProps}

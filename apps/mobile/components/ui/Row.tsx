@@ -13,7 +13,6 @@ interface RowProps {
   readonly detail?: string;
   /** An icon, left out where large text needs the whole of a narrow screen. */
   readonly leading?: ReactNode;
-
   /** A chip or figure at the end of the row. At large text sizes it moves under the text. */
   readonly status?: ReactNode;
   readonly trailing?: ReactNode;
@@ -32,7 +31,6 @@ export function Row({
   titleColor,
   detail,
   leading,
-
   status,
   trailing,
   children,
@@ -85,7 +83,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
   },
-
   text: { flex: 1 },
   stackedStatus: { alignItems: "flex-start", marginTop: spacing.xs },
   extra: { marginTop: spacing.sm },

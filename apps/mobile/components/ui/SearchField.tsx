@@ -58,7 +58,6 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-
     paddingHorizontal: spacing.sm,
     paddingTop: spacing.xs,
     paddingBottom: 0,

@@ -38,7 +38,6 @@ export function Sheet({ header, onSwipeDown, onSwipeUp, style, children }: Sheet
   }, [offset]);
 
   const dragGesture = Gesture.Pan()
-
     .runOnJS(true)
     .activeOffsetY(onSwipeUp ? [-DRAG_START_DISTANCE, DRAG_START_DISTANCE] : DRAG_START_DISTANCE)
     .onUpdate(({ translationY }) => {

@@ -64,7 +64,6 @@ const styles = StyleSheet.create({
   toast: {
     position: "absolute",
     alignSelf: "center",
-
     pointerEvents: "none",
   },
 });

@@ -6,7 +6,7 @@ import { type DimensionValue, StyleSheet, View } from "react-native";
 import { isTallIllustration } from "@/components/features/table/illustrationShape";
 import { AppText } from "@/components/ui/AppText";
 import { TouchablePanel } from "@/components/ui/Panel";
-import { useAppTheme } from "@/theme/AppThemeProvider";
+import { useAppTheme, useTextScale } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
 import { layout, maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
@@ -32,7 +32,7 @@ const CHARACTER_WIDTH = 11;
 /** Options share a row only when every row is full and each label fits on one line. */
 export function useAnswerColumnCount(labels: readonly string[]): number {
   const rowWidth = useViewport().columnWidth - 2 * layout.pageMargin;
-  const fontScale = Math.min(useAppTheme().fontScale, useMaxQuestionScale());
+  const fontScale = useTextScale(useMaxQuestionScale());
   const labelWidth = Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH * fontScale;
   const buttonWidth = labelWidth + 3 * spacing.sm;
   return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { useAppTheme, useColors } from "@/theme/AppThemeProvider";
+import { useColors, useTextScale } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 
@@ -20,7 +20,7 @@ const LABEL_WIDTH = 54;
 export function AnswerKey({ rows }: { rows: readonly AnswerKeyRow[] }): ReactNode {
   const colors = useColors();
   const { isShort, isNarrow, hasLargeText } = useViewport();
-  const labelScale = Math.min(useAppTheme().fontScale, maxFontScale.button);
+  const labelScale = useTextScale(maxFontScale.button);
 
   function renderRow({ label, answer, isCorrect, outcome }: AnswerKeyRow): ReactNode {
     const color = colors.tints[isCorrect ? "green" : "red"].foreground;

@@ -23,7 +23,7 @@ interface AnsweredDealProps
 /** A shorter screen gives the height of the two row labels to a long explanation. */
 const MIN_CROWDED_ROW_HEIGHT = 800;
 
-/** A deal above its feedback. Where not everything fits on the screen, the table comes first. */
+/** A deal above its feedback. With minimal height, the table comes before the question. */
 export function AnsweredDeal({
   heading,
   auction,

@@ -50,7 +50,7 @@ export function BriefFeedback({
           detail={
             isCorrect
               ? describeChoice(answer)
-              : `Correct answer:  ${formatAnswer(answer.item, answer.item.answer)}`
+              : `Correct answer: ${formatAnswer(answer.item, answer.item.answer)}`
           }
           isDetailBold={!isCorrect}
         />

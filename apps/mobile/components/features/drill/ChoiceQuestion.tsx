@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { hasIllustration, isTallIllustration } from "@/components/features/table/illustrationShape";
 import type { HandFormat } from "@/components/features/table/useDealLayout";
-import { useAppTheme } from "@/theme/AppThemeProvider";
+import { useTextScale } from "@/theme/AppThemeProvider";
 import { maxFontScale } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { useAnswerColumnCount } from "./AnswerButtons";
@@ -32,7 +32,7 @@ export function ChoiceQuestion({
   onAnswer: (chosen: string) => void;
 }): ReactNode {
   const { safeHeight } = useViewport();
-  const textScale = Math.min(useAppTheme().fontScale, maxFontScale.grid);
+  const textScale = useTextScale(maxFontScale.grid);
   const optionRowCount = item.options.length / useAnswerColumnCount(item.options);
   if (item.diagram)
     return (

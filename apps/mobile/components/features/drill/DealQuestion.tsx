@@ -1,7 +1,6 @@
 import {
   type Card,
   getLegalCards,
-  getSeatToPlay,
   getTrickWinner,
   getTrumpSuit,
   SEAT_NAMES,
@@ -82,7 +81,7 @@ export function DealQuestion({
           frame={frame}
           choice={choice}
           handFormat={handFormat}
-          playableSeat={onPlayCard && getSeatToPlay(getDiagramPosition(diagram))}
+          playableSeat={onPlayCard && questionFrame.seatToPlay}
         />
       </FeltArea>
       {frames.length > 1 && (

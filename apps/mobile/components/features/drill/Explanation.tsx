@@ -16,11 +16,10 @@ export function Explanation({
   children: ReactNode;
 }): ReactNode {
   const { item, grade, reviewChange } = answer;
-  const { isVeryShort, hasLargeText } = useViewport();
+  const { hasMinimalHeight } = useViewport();
   const outcomeRows = listOutcomeRows(answer);
   // After a miss the outcomes also give the correct card, where they leave room for the reason.
-  const areOutcomesFirst =
-    outcomeRows.length > 0 && !grade.isCorrect && !isVeryShort && !hasLargeText;
+  const areOutcomesFirst = outcomeRows.length > 0 && !grade.isCorrect && !hasMinimalHeight;
 
   return (
     <>

@@ -40,7 +40,6 @@ interface FeedbackLayoutProps extends FeedbackProps {
   readonly tableControls?: ReactNode;
   /** Replaces the "View table" button. Where space is short, it also collapses the sheet. */
   readonly tableAction?: AppButtonProps;
-
   /** Shown after the explanation. */
   readonly children?: ReactNode;
 }
@@ -61,7 +60,6 @@ export function FeedbackLayout({
   fullTable,
   tableControls,
   tableAction,
-
   children,
 }: FeedbackLayoutProps): ReactNode {
   const { item, grade } = answer;

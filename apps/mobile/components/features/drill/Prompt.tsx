@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { useScreenReaderFocus } from "@/components/ui/useScreenReaderFocus";
 import { joinFinalWords } from "@/text/lineBreaks";
 import { toSpokenText } from "@/text/spokenText";
-import { useAppTheme } from "@/theme/AppThemeProvider";
+import { useTextScale } from "@/theme/AppThemeProvider";
 import { layout, maxFontScale, type TextVariant, textVariants } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 
@@ -25,7 +25,7 @@ export function useMaxQuestionScale(): number {
 function PromptText({ text, variant, maxScale }: PromptTextProps): ReactNode {
   const { columnWidth, hasLargeText } = useViewport();
   const lineWidth = columnWidth - 4 * layout.pageMargin;
-  const fontSize = textVariants[variant].fontSize * Math.min(useAppTheme().fontScale, maxScale);
+  const fontSize = textVariants[variant].fontSize * useTextScale(maxScale);
   return (
     <AppText variant={variant} isCentered maxFontSizeMultiplier={maxScale} style={styles.prompt}>
       {hasLargeText ? text : joinFinalWords(text, lineWidth / (fontSize * CHARACTER_WIDTH_EM))}

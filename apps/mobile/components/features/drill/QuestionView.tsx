@@ -62,6 +62,5 @@ export function QuestionView({ item, isAnswered = false, onAnswer }: QuestionVie
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   invisible: { opacity: 0 },
-
   content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.xs },
 });

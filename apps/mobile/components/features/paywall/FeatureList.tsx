@@ -9,15 +9,9 @@ import { PLUS_FEATURES } from "./plusFeatures";
 const FEATURE_SUMMARY =
   "Plus adds endless hands, mistake review, the 90-second challenge, extra sets and three Advanced\u00a0Tables.";
 
-interface FeatureListProps {
-  readonly isDense: boolean;
-  /** Uses one sentence instead of a row for each feature. */
-  readonly isSummarized: boolean;
-}
-
-export function FeatureList({ isDense, isSummarized }: FeatureListProps): ReactNode {
-  const { isShort } = useViewport();
-  if (isSummarized)
+export function FeatureList(): ReactNode {
+  const { isTall, isShort, hasMinimalHeight } = useViewport();
+  if (hasMinimalHeight)
     return (
       <AppText variant="detail" maxFontSizeMultiplier={maxFontScale.button}>
         {FEATURE_SUMMARY}
@@ -27,8 +21,8 @@ export function FeatureList({ isDense, isSummarized }: FeatureListProps): ReactN
     <View style={[styles.list, isShort && { gap: spacing.xs }]}>
       {Object.values(PLUS_FEATURES).map(({ icon, tint, benefit }) => (
         <View key={benefit} style={styles.row}>
-          <TintedIcon icon={icon} tint={tint} size={isDense ? 28 : 34} />
-          <AppText variant={isDense ? "row" : "body"} style={styles.text}>
+          <TintedIcon icon={icon} tint={tint} size={isTall ? 34 : 28} />
+          <AppText variant={isTall ? "body" : "row"} style={styles.text}>
             {benefit}
           </AppText>
         </View>

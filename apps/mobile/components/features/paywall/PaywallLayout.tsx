@@ -14,16 +14,15 @@ import { useOpenTerms } from "./useOpenTerms";
 
 interface PaywallLayoutProps {
   readonly isSubscriber: boolean;
-
   readonly plans: ReactNode;
-  /** The purchase button and its terms. With large text they scroll with the plans. */
+  /** The purchase button and its terms. Where they would hide a plan, they scroll with the plans. */
   readonly children: ReactNode;
 }
 
 export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutProps): ReactNode {
   const colors = useColors();
   const { openPath } = useAppNavigation();
-  const { isTall, isShort, isVeryShort, isWide, hasLargeText } = useViewport();
+  const { isShort, isVeryShort, isWide, hasLargeText } = useViewport();
   const openTerms = useOpenTerms();
 
   // A subscriber's footer can hold a notice too.
@@ -61,9 +60,7 @@ export function PaywallLayout({ isSubscriber, plans, children }: PaywallLayoutPr
             <CardFan cards={["SA", "SQ"]} cardWidth={isWide ? 120 : phoneCardWidth} />
           )}
         </View>
-        {!isSubscriber && (
-          <FeatureList isDense={!isTall} isSummarized={isVeryShort || hasLargeText} />
-        )}
+        {!isSubscriber && <FeatureList />}
         {plans}
         {!isFooterPinned && <View style={styles.scrollingFooter}>{footer}</View>}
       </HintedScrollView>

@@ -47,7 +47,6 @@ export const SUMMARIES: Record<SummaryId, readonly (ListSection | TableSection)[
         ["Pass", "0–5"],
         ["Raise to two", "6–9"],
         ["Raise a major to three", "10–12"],
-
         ["New suit at the one level", "6+"],
         ["New suit at the two level", "10+"],
         ["1NT, with nothing else to bid", "6–9"],

@@ -14,7 +14,6 @@ import { ROOM_APPEARANCES } from "./roomAppearance";
 
 interface RoomTileProps {
   readonly room: Room;
-
   readonly progress: Progress;
   readonly style?: StyleProp<ViewStyle>;
 }

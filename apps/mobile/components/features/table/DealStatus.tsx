@@ -8,7 +8,7 @@ import {
 import { type Diagram, getLearnerSeat, type TrickTally } from "@tenace/content";
 import type { ReactNode } from "react";
 import { Chip, ChipGroup } from "@/components/ui/Chip";
-import { useAppTheme } from "@/theme/AppThemeProvider";
+import { useTextScale } from "@/theme/AppThemeProvider";
 import { maxFontScale } from "@/theme/tokens";
 import { useTableMetrics } from "./tableMetrics";
 
@@ -27,7 +27,7 @@ interface DealStatusProps {
 export function DealStatus({ diagram, tally, isSolution }: DealStatusProps): ReactNode {
   const { tableWidth } = useTableMetrics();
   const maxScale = Math.max(1, Math.min(tableWidth / SHORT_ROW_WIDTH, maxFontScale.grid));
-  const isNarrow = tableWidth < ROW_WIDTH * Math.min(useAppTheme().fontScale, maxScale);
+  const isNarrow = tableWidth < ROW_WIDTH * useTextScale(maxScale);
   const trump = getTrumpSuit(diagram.contract);
   const trumpLabel = trump && `Trump ${SUIT_SYMBOLS[trump]}`;
   const middleLabel = isSolution ? "Solution" : trumpLabel;

@@ -32,7 +32,7 @@ export interface DealTableProps {
   /** How the top and bottom hands are drawn. A side hand is always a panel. */
   readonly handFormat: HandFormat;
   /** A hand that is drawn as cards in every `handFormat`. */
-  readonly playableSeat?: Seat;
+  readonly playableSeat?: Seat | null;
   readonly cardOutlines?: CardOutlines;
 }
 

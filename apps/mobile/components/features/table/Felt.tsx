@@ -55,7 +55,6 @@ export const Felt = memo(function Felt(): ReactNode {
 const styles = StyleSheet.create({
   frame: {
     position: "absolute",
-
     right: 0,
     bottom: 0,
     left: 0,

@@ -87,7 +87,6 @@ const styles = StyleSheet.create({
     position: "absolute",
     top: -8,
     right: -1,
-
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.round,

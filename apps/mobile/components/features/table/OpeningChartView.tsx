@@ -10,7 +10,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, type TextStyle, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { toSpokenText } from "@/text/spokenText";
-import { useAppTheme, useColors } from "@/theme/AppThemeProvider";
+import { useColors, useTextScale } from "@/theme/AppThemeProvider";
 import type { TintName } from "@/theme/palettes";
 import { maxFontScale, radius, spacing } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
@@ -33,7 +33,7 @@ const MIN_INLINE_WIDTH = 345;
 export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
   const colors = useColors();
   const { columnWidth } = useViewport();
-  const textScale = Math.min(useAppTheme().fontScale, maxFontScale.grid);
+  const textScale = useTextScale(maxFontScale.grid);
   const isStacked = columnWidth < MIN_INLINE_WIDTH * textScale;
   const labelStyle: TextStyle = { width: isStacked ? "100%" : ROW_LABEL_WIDTH * textScale };
   const handCell = hand && { ...findChartCell(hand), call: formatCall(getOpeningBid(hand).call) };
@@ -112,7 +112,6 @@ export function OpeningChartView({ hand }: { hand?: Hand }): ReactNode {
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs },
-
   columnLabel: { flex: 1 },
   cell: {
     flex: 1,

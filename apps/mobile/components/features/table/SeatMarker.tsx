@@ -2,7 +2,7 @@ import { SEAT_NAMES, type Seat } from "@tenace/bridge-engine";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { useAppTheme, useColors } from "@/theme/AppThemeProvider";
+import { useColors, useTextScale } from "@/theme/AppThemeProvider";
 import { maxFontScale, radius, spacing, textVariants } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import { isSideEdge, type TableEdge } from "./Compass";
@@ -32,8 +32,7 @@ export function SeatMarker({
   const size = SEAT_MARKER_SIZE * pictureScale;
   // A side caption takes no height, which keeps its marker level with the opposite one.
   const captionHeight =
-    textVariants.detail.lineHeight * Math.min(useAppTheme().fontScale, maxFontScale.grid) +
-    spacing.xs / 2;
+    textVariants.detail.lineHeight * useTextScale(maxFontScale.grid) + spacing.xs / 2;
   const circleColors = isActive
     ? { backgroundColor: colors.active, borderColor: colors.tints.blue.foreground }
     : { backgroundColor: colors.surface, borderColor: colors.strongBorder };
@@ -89,7 +88,6 @@ export function SeatMarker({
 
 const styles = StyleSheet.create({
   marker: { alignItems: "center", gap: spacing.xs / 2 },
-
   circle: {
     alignItems: "center",
     justifyContent: "center",
@@ -99,7 +97,6 @@ const styles = StyleSheet.create({
   cardBack: {
     position: "absolute",
     top: 0,
-
     borderRadius: radius.card,
     borderWidth: 2,
   },

@@ -1,6 +1,6 @@
 import type { Hand } from "@tenace/bridge-engine";
 import { createContext, use } from "react";
-import { useAppTheme } from "@/theme/AppThemeProvider";
+import { useTextScale } from "@/theme/AppThemeProvider";
 import { layout, maxFontScale, spacing, textVariants } from "@/theme/tokens";
 import { useViewport } from "@/theme/useViewport";
 import type { CardSize } from "./PlayingCard";
@@ -39,7 +39,7 @@ export function useTableMetrics(): TableMetrics {
   // On the narrowest phones, seven 44-point cards need nearly the whole width.
   const margin = isNarrow ? spacing.xs : spacing.lg;
   const tallCardSizes = isWide ? WIDE_CARD_SIZES : REGULAR_CARD_SIZES;
-  const fontScale = Math.min(useAppTheme().fontScale, maxFontScale.grid);
+  const fontScale = useTextScale(maxFontScale.grid);
   return {
     maxRankFontSize: Math.floor(textVariants.rowTitle.fontSize * fontScale),
     tableWidth: columnWidth - use(TableInsetContext) - margin,
